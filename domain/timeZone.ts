@@ -1,0 +1,46 @@
+import type { LocalDate } from './localDate';
+
+// On Hermes, `Date` keeps the launch time zone until a restart, so every conversion names its zone.
+
+const MS_PER_HOUR = 3_600_000;
+
+// Constructing an `Intl.DateTimeFormat` costs far more than calling it.
+const formattersByTimeZone = new Map<string, Intl.DateTimeFormat>();
+
+function getFormatter(timeZone: string): Intl.DateTimeFormat {
+  const formatter =
+    formattersByTimeZone.get(timeZone) ??
+    new Intl.DateTimeFormat('en-US', {
+      timeZone,
+      year: 'numeric',
+      month: '2-digit',
+      day: '2-digit',
+      hour: '2-digit',
+      minute: '2-digit',
+      hourCycle: 'h23',
+    });
+  formattersByTimeZone.set(timeZone, formatter);
+  return formatter;
+}
+
+/** Returns the wall-clock time in `timeZone` as `YYYY-MM-DDTHH:mm`. */
+function getLocalDateTime(instant: Date, timeZone: string): string {
+  const [month, day, year, hour, minute] = getFormatter(timeZone).format(instant).split(/\D+/);
+  return `${year}-${month}-${day}T${hour}:${minute}`;
+}
+
+function getUtcOffsetMs(timestampMs: number, timeZone: string): number {
+  return Date.parse(`${getLocalDateTime(new Date(timestampMs), timeZone)}:00Z`) - timestampMs;
+}
+
+export function getLocalDate(instant: Date, timeZone: string): LocalDate {
+  return getLocalDateTime(instant, timeZone).slice(0, 10);
+}
+
+/** Returns the instant at which the wall clock in `timeZone` shows `hour`:00 on `date`. */
+export function getInstant(date: LocalDate, hour: number, timeZone: string): Date {
+  const wallClockMs = Date.parse(date) + hour * MS_PER_HOUR;
+  // The first offset can lie on the other side of a daylight saving change; the second cannot.
+  const estimateMs = wallClockMs - getUtcOffsetMs(wallClockMs, timeZone);
+  return new Date(wallClockMs - getUtcOffsetMs(estimateMs, timeZone));
+}
