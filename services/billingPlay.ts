@@ -80,6 +80,9 @@ export function createPlayBilling(nativeModule: PlayModule, productId: string): 
         return { status: 'cancelled' };
       case PlayResponseCode.ITEM_ALREADY_OWNED:
         return queryEntitlement(null);
+      // On a connected client, this code reports a declined payment.
+      case PlayResponseCode.BILLING_UNAVAILABLE:
+        return FAILED;
       default:
         return mapErrorCode(response.responseCode);
     }
