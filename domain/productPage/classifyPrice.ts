@@ -10,7 +10,7 @@ import { MAX_TEXT_LENGTH } from './text';
  */
 export type PriceRole = 'selling' | 'former' | 'unrelated' | 'unmarked';
 
-const PRICE_ANCESTOR_COUNT = 4;
+const PRICE_ANCESTOR_COUNT = 5;
 const SECTION_ANCESTOR_COUNT = 8;
 const LABEL_LENGTH = 30;
 

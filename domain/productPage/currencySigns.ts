@@ -1,4 +1,4 @@
-import { normalizeText } from './text';
+import { normalizePageText } from './text';
 
 const ISO_CODES = `
   AED AFN ALL AMD ANG AOA ARS AUD AWG AZN BAM BBD BDT BGN BHD BIF BMD BND BOB BRL BSD BTN BWP BYN
@@ -51,7 +51,9 @@ export function listCurrencyCodes(sign: string | undefined): string[] {
 
 /** Returns the most specific currency sign in a price's text: "CAD" for "$25 CAD". */
 export function findCurrencySign(text: string): string | undefined {
-  return selectSpecificSign([...normalizeText(text).matchAll(ANY_SIGN)].map((match) => match[1]));
+  return selectSpecificSign(
+    [...normalizePageText(text).matchAll(ANY_SIGN)].map((match) => match[1]),
+  );
 }
 
 /** Returns the currency sign that touches the amount at `start` to `end` of `text`. */

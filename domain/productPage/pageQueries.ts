@@ -1,10 +1,12 @@
 import type { Page, PageElement } from './scanPage';
-import { calculateSimilarity, MAX_TEXT_LENGTH, normalizeText } from './text';
+import { calculateSimilarity, MAX_TEXT_LENGTH, normalizePageText } from './text';
 
 const MAX_HEADING_COUNT = 10;
 
 export function getElementText(page: Page, { textStart, textEnd }: PageElement): string {
-  return normalizeText(page.text.slice(textStart, Math.min(textEnd, textStart + MAX_TEXT_LENGTH)));
+  return normalizePageText(
+    page.text.slice(textStart, Math.min(textEnd, textStart + MAX_TEXT_LENGTH)),
+  );
 }
 
 /** Returns the innermost element that contains `offset` of `page.text`, by binary search. */
@@ -47,6 +49,6 @@ export function findMainHeading(page: Page): PageElement | undefined {
 /** Returns the non-empty values of `og:title` and `<title>`. */
 export function listHeadTitles(page: Page): string[] {
   return [page.metaTags.get('og:title'), page.documentTitle]
-    .map((title) => normalizeText(title ?? ''))
+    .map((title) => normalizePageText(title ?? ''))
     .filter(Boolean);
 }

@@ -1,5 +1,5 @@
 import { MINOR_UNITS_PER_MAJOR_UNIT } from '../currency';
-import { normalizeText } from './text';
+import { normalizePageText } from './text';
 
 // 1,299 · 1.299 · 1 299 · 1'299 · 1,29,999 (India) · 1299
 const INTEGER_PART = /[1-9]\d{0,2}(?:,\d\d){0,3}(?:[.,'’ \u00a0\u2009\u202f]\d{3}(?!\d)){1,4}|\d+/;
@@ -24,7 +24,7 @@ export interface AmountMatch {
  * exactly three digits groups thousands.
  */
 export function parsePagePrice(text: string): number | null {
-  return findAmounts(normalizeText(text))[0]?.minorUnits ?? null;
+  return findAmounts(normalizePageText(text))[0]?.minorUnits ?? null;
 }
 
 /** Returns every amount in `text`, by the rules of `parsePagePrice`. */

@@ -38,12 +38,18 @@ export function parseProductPage(html: string, pageUrl: string): ProductDetails 
   const headingText = heading ? getElementText(page, heading) : '';
   const pageTitles = [...listHeadTitles(page), headingText];
   const isAmazon = isAmazonPage(page);
-  const schemaSources = [readJsonLd(page, pageTitles), readMicrodata(page, pageTitles)];
-  const sources = [...(isAmazon ? [readAmazon(page)] : []), readMetaTags(page), ...schemaSources];
+  const jsonLd = readJsonLd(page, pageTitles);
+  const sources = [
+    ...(isAmazon ? [readAmazon(page)] : []),
+    readMetaTags(page),
+    jsonLd,
+    readMicrodata(page, pageTitles),
+  ];
 
   // og:title is often written for search engines, so a name that the heading repeats outranks it.
+  const isNameRepeated = calculateSimilarity(jsonLd.title ?? '', [headingText]) === 1;
   const title = selectTitle(page, [
-    schemaSources.find((source) => hasTitleWords(source, headingText))?.title,
+    isNameRepeated ? jsonLd.title : undefined,
     ...sources.map((source) => source.title),
     headingText,
     page.documentTitle,
@@ -62,10 +68,6 @@ export function parseProductPage(html: string, pageUrl: string): ProductDetails 
     ...(price?.currency && { currency: price.currency }),
     ...(imageUrl && { imageUrl }),
   };
-}
-
-function hasTitleWords({ title = '' }: ProductCandidates, text: string): boolean {
-  return calculateSimilarity(title, [text]) === 1;
 }
 
 /** A priced product named like the page is real, even if its name is "Access Denied". */

@@ -1,8 +1,9 @@
 import { Parser } from 'htmlparser2';
 
 import { MAX_TITLE_LENGTH } from '../challenge';
+import { truncateText } from '../textInput';
 import type { Page } from './scanPage';
-import { normalizeText, splitWords } from './text';
+import { normalizePageText, splitWords } from './text';
 
 // The capture group makes `split` keep the separators, at the odd indexes.
 const TITLE_SEPARATOR = /( ?\| ?| [-–—·•»] | ?:+ )/;
@@ -11,6 +12,7 @@ const FORMATTING_TAG = /<\/?(?:b|br|em|i|p|span|strong|sub|sup) ?\/?>/gi;
 const SHOP_NAME_QUALIFIER =
   /^(?:com|net|shop|store|online|official|site|officiel|boutique|usa|canada|france|australia|belgique|suisse|europe){0,3}(?:(?:co)?[a-z]{2})?$/;
 const GENERIC_HOST_LABEL = /^(?:www\d?|m|com?|shop|store)$/;
+const WWW_PREFIX = /^www\./;
 const DIACRITICS = /[\u0300-\u036f]/g;
 
 /** Returns the first of `candidates` that is more than the shop's name, ready for the form. */
@@ -18,7 +20,7 @@ export function selectTitle(page: Page, candidates: (string | undefined)[]): str
   const shopNames = listShopNames(page);
   for (const candidate of candidates) {
     const title = candidate && removeShopName(decodeTitle(candidate), shopNames);
-    if (title) return [...title].slice(0, MAX_TITLE_LENGTH).join('').trimEnd();
+    if (title) return truncateText(title, MAX_TITLE_LENGTH);
   }
   return undefined;
 }
@@ -27,15 +29,16 @@ export function selectTitle(page: Page, candidates: (string | undefined)[]): str
 function decodeTitle(title: string): string {
   let decodedTitle = '';
   const parser = new Parser({ ontext: (text) => (decodedTitle += text) });
-  parser.end(normalizeText(title).replaceAll('<', '&lt;'));
-  return normalizeText(decodedTitle.replace(FORMATTING_TAG, ' '));
+  parser.end(normalizePageText(title).replaceAll('<', '&lt;'));
+  return normalizePageText(decodedTitle.replace(FORMATTING_TAG, ' '));
 }
 
 function listShopNames({ metaTags, url }: Page): string[] {
-  const siteName = metaTags.get('og:site_name') ?? '';
+  const siteName = decodeTitle(metaTags.get('og:site_name') ?? '');
   const hostLabels = url?.hostname.split('.').slice(0, -1) ?? [];
   return [
     siteName,
+    url?.hostname.replace(WWW_PREFIX, '') ?? '',
     ...siteName.split(TITLE_SEPARATOR, 1),
     ...hostLabels.filter((label) => !GENERIC_HOST_LABEL.test(label)),
   ]
@@ -47,7 +50,7 @@ function listShopNames({ metaTags, url }: Page): string[] {
 function removeShopName(title: string, shopNames: string[]): string {
   if (shopNames.includes(createNameKey(title))) return '';
   const allParts = title.split(TITLE_SEPARATOR);
-  const parts = isShopName(allParts[0] ?? '', shopNames) ? allParts.slice(2) : allParts;
+  const parts = shopNames.includes(createNameKey(allParts[0] ?? '')) ? allParts.slice(2) : allParts;
   const shopNameIndex = parts.findIndex((part) => isShopName(part, shopNames));
   return (shopNameIndex > 0 ? parts.slice(0, shopNameIndex - 1) : parts).join('');
 }

@@ -1,11 +1,13 @@
+import { normalizeLine } from '../textInput';
+
 /** Longer values are cut before any pattern runs on them, which bounds the cost per value. */
 export const MAX_TEXT_LENGTH = 1000;
 
-const WHITESPACE_OR_CONTROL_RUN = /[\s\u0000-\u001f\u200b]+/g;
-const WORD_SEPARATOR = /[\s!-/:-@[-`{-~®™©·•–—’“”«»]+/;
+const WHITESPACE_RUN = /\s+/g;
+const WORD_SEPARATOR = /[\s!-/:-@[-`{-~®™©·•–—…’“”«»]+/;
 
-export function normalizeText(text: string): string {
-  return text.trim().slice(0, MAX_TEXT_LENGTH).replace(WHITESPACE_OR_CONTROL_RUN, ' ').trim();
+export function normalizePageText(text: string): string {
+  return normalizeLine(text.trim().slice(0, MAX_TEXT_LENGTH).replace(WHITESPACE_RUN, ' '));
 }
 
 export function splitWords(text: string): string[] {

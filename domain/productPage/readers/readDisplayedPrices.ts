@@ -17,7 +17,7 @@ const MAX_SEARCH_LENGTH = 4000;
 const MAX_PRICE_COUNT = 12;
 // Two digits in the next element: the "99" of $229<sup>99</sup> and of 229<sup>€99</sup>.
 const DETACHED_CENTS = /^(?:\s?€)?\n€?(\d\d)(?![\d.,%])/;
-const CENTS_CLASS = /cent(?!er)|decimal|fraction|penny|sup/i;
+const CENTS_CLASS = /cents|\bcent\b|centime|decimal|fraction|penny/i;
 
 /** Reads the first amounts that have a currency sign, from `textStart` to `textEnd` of the page. */
 export function readDisplayedPrices(

@@ -1,6 +1,7 @@
 import { MINOR_UNITS_PER_MAJOR_UNIT } from '../../currency';
 import type { ProductCandidates } from '../candidates';
 import { getElementText } from '../pageQueries';
+import { parsePagePrice } from '../parsePagePrice';
 import { isItemScope, type Page, type PageElement } from '../scanPage';
 import { readDisplayedPrices } from './readDisplayedPrices';
 import { readSchemaProduct } from '../schema/readSchemaProduct';
@@ -54,11 +55,12 @@ function readValue(page: Page, element: PageElement, property: string): string |
 }
 
 /** A price element's text can hold a former price too, or cents in an element of their own. */
-function readPriceText(page: Page, element: PageElement): string {
+function readPriceText(page: Page, element: PageElement): string | undefined {
   const textEnd = Math.min(element.textEnd, element.textStart + MAX_PRICE_TEXT_LENGTH);
   const price = readDisplayedPrices(page, element.textStart, textEnd).find(
     ({ role }) => role !== 'former',
   );
-  if (!price) return getElementText(page, element);
-  return `${price.minorUnits / MINOR_UNITS_PER_MAJOR_UNIT} ${price.currencySign}`;
+  const minorUnits = price?.minorUnits ?? parsePagePrice(getElementText(page, element));
+  if (minorUnits === null) return undefined;
+  return `${minorUnits / MINOR_UNITS_PER_MAJOR_UNIT} ${price?.currencySign ?? ''}`;
 }

@@ -1,5 +1,11 @@
 import { calculateSimilarity } from '../text';
-import { getChildren, getString, hasMatchingValue, type SchemaNode } from './schemaNode';
+import {
+  getChildren,
+  getString,
+  getStrings,
+  hasMatchingValue,
+  type SchemaNode,
+} from './schemaNode';
 
 export const MIN_NAME_SIMILARITY = 0.5;
 
@@ -9,6 +15,7 @@ const NON_PRODUCT_TYPE = /(?:Offer|Organization|Store|Business|WebSite|MobileApp
 const CONTAINER_PROPERTIES = ['@graph', 'mainentity', 'itemreviewed', 'object'];
 const MAX_CONTAINER_DEPTH = 4;
 const MAX_PRODUCT_COUNT = 60;
+const MAX_NAME_COUNT = 8;
 
 /**
  * Returns the products that the page is about: one, or several that are named equally like
@@ -20,11 +27,7 @@ export function findMainProducts(rootNodes: SchemaNode[], pageTitles: string[]):
   if (names.size <= 1) return products;
 
   const matches = products
-    .map((product) => {
-      const name = getString(product, 'name');
-      const similarity = name ? calculateSimilarity(name, pageTitles) : MIN_NAME_SIMILARITY;
-      return { product, similarity };
-    })
+    .map((product) => ({ product, similarity: calculateNameSimilarity(product, pageTitles) }))
     .filter(({ similarity }) => similarity >= MIN_NAME_SIMILARITY);
   // Review widgets add a copy of the product that has no offers.
   const offeredMatches = matches.filter(
@@ -35,6 +38,13 @@ export function findMainProducts(rootNodes: SchemaNode[], pageTitles: string[]):
   return preferredMatches
     .filter(({ similarity }) => similarity === highestSimilarity)
     .map(({ product }) => product);
+}
+
+/** Loose microdata gives a product several names: its brand's and its breadcrumbs' too. */
+function calculateNameSimilarity(product: SchemaNode, pageTitles: string[]): number {
+  const names = getStrings(product, 'name').slice(0, MAX_NAME_COUNT);
+  if (names.length === 0) return MIN_NAME_SIMILARITY;
+  return Math.max(...names.map((name) => calculateSimilarity(name, pageTitles)));
 }
 
 function findProducts(nodes: SchemaNode[], depth: number): SchemaNode[] {

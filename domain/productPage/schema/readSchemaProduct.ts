@@ -18,12 +18,12 @@ export function readSchemaProduct(
   const isLinked = createVariantMatcher(pageUrl);
   const variants = preferMatching(
     products.flatMap((product) => [product, ...getChildren(product, 'hasvariant')]),
-    (variant) =>
-      listOffers(variant).some(
-        (offer) => hasPrice(offer) && (isLinked(offer) || isLinked(variant)),
-      ),
+    (variant) => {
+      const variantOffers = listOffers(variant);
+      return variantOffers.length > 0 && [variant, ...variantOffers].some(isLinked);
+    },
   );
-  const productOffers = variants.flatMap(listOffers).filter(hasPrice);
+  const productOffers = variants.flatMap(listOffers);
   const offers = productOffers.length > 0 ? productOffers : findDetachedOffers(rootNodes);
   return {
     title: products.map((product) => getString(product, 'name')).find(Boolean),
@@ -59,15 +59,17 @@ function preferMatching(nodes: SchemaNode[], predicate: (node: SchemaNode) => bo
 /** Includes the offers inside an AggregateOffer, and `product`, which some shops price directly. */
 function listOffers(product: SchemaNode): SchemaNode[] {
   const offers = getChildren(product, 'offers');
-  return [...offers, ...offers.flatMap((offer) => getChildren(offer, 'offers')), product];
+  return [...offers, ...offers.flatMap((offer) => getChildren(offer, 'offers')), product].filter(
+    hasPrice,
+  );
 }
 
-/** An offer outside any product is trusted only if it is the only one. */
+/** Offers outside any product are trusted only if they agree on the price. */
 function findDetachedOffers(rootNodes: SchemaNode[]): SchemaNode[] {
   const offers = rootNodes
     .flatMap((node) => [node, ...getChildren(node, '@graph')])
     .filter((node) => hasPrice(node) && hasMatchingValue(node, '@type', OFFER_TYPE));
-  return offers.length === 1 ? offers : [];
+  return new Set(offers.map((offer) => getString(offer, 'price'))).size === 1 ? offers : [];
 }
 
 function hasPrice(offer: SchemaNode): boolean {

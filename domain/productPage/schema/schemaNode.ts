@@ -11,7 +11,7 @@ export type SchemaValue = string | SchemaNode;
  */
 // prettier-ignore
 export const SCHEMA_PROPERTIES = new Set([
-  '@id', '@type', '@graph', 'mainentity', 'itemreviewed', 'object',
+  '@type', '@graph', 'mainentity', 'itemreviewed', 'object',
   'name', 'url', 'sku', 'image', 'contenturl', 'hasvariant',
   'offers', 'availability', 'price', 'lowprice', 'pricecurrency',
   'pricespecification', 'pricetype', 'validformembertier',
@@ -27,12 +27,14 @@ export function getString(node: SchemaNode, property: string): string | undefine
   return node.get(property)?.find((value) => typeof value === 'string');
 }
 
+export function getStrings(node: SchemaNode, property: string): string[] {
+  return node.get(property)?.filter((value) => typeof value === 'string') ?? [];
+}
+
 export function getChildren(node: SchemaNode, property: string): SchemaNode[] {
   return node.get(property)?.filter((value) => typeof value !== 'string') ?? [];
 }
 
 export function hasMatchingValue(node: SchemaNode, property: string, pattern: RegExp): boolean {
-  return (
-    node.get(property)?.some((value) => typeof value === 'string' && pattern.test(value)) ?? false
-  );
+  return getStrings(node, property).some((value) => pattern.test(value));
 }
