@@ -1,6 +1,7 @@
 import type { Currency } from './currency';
 import type { LocalDate } from './localDate';
 import type { MilestoneDay } from './milestone';
+import type { Timestamp } from './timeZone';
 
 export const CHALLENGE_DAY_COUNT = 30;
 export const MAX_PRICE_MINOR_UNITS = 1_000_000_000;
@@ -14,13 +15,14 @@ export const MAX_NOTE_LENGTH = 140;
 export const MAX_URL_LENGTH = 4096;
 
 export const RUNNING_STATUSES = ['active', 'awaiting_decision'] as const;
-export const FINISHED_STATUSES = ['skipped', 'bought', 'gave_in'] as const;
-export type RunningStatus = (typeof RUNNING_STATUSES)[number];
-export type FinishedStatus = (typeof FINISHED_STATUSES)[number];
-export type ChallengeStatus = RunningStatus | FinishedStatus;
+/** A challenge is held when it reaches the decision, whichever way that goes. */
+export const HELD_STATUSES = ['skipped', 'bought'] as const;
+export const CHALLENGE_STATUSES = [...RUNNING_STATUSES, ...HELD_STATUSES, 'gave_in'] as const;
 
-/** An instant in the ISO 8601 UTC form of `Date.prototype.toISOString`. */
-export type Timestamp = string;
+export type ChallengeStatus = (typeof CHALLENGE_STATUSES)[number];
+export type RunningStatus = (typeof RUNNING_STATUSES)[number];
+export type HeldStatus = (typeof HELD_STATUSES)[number];
+export type FinishedStatus = Exclude<ChallengeStatus, RunningStatus>;
 
 /** The editable part of a challenge. */
 export interface Item {
@@ -76,12 +78,11 @@ export interface FinishedChallengeSummary extends Omit<Item, 'sourceUrl'> {
 }
 
 export function isRunningStatus(status: ChallengeStatus): status is RunningStatus {
-  return status === 'active' || status === 'awaiting_decision';
+  return RUNNING_STATUSES.some((runningStatus) => runningStatus === status);
 }
 
-/** A challenge is held when it reaches the decision, whichever way that goes. */
-export function isHeldStatus(status: ChallengeStatus): boolean {
-  return status === 'skipped' || status === 'bought';
+export function isHeldStatus(status: ChallengeStatus): status is HeldStatus {
+  return HELD_STATUSES.some((heldStatus) => heldStatus === status);
 }
 
 export function isPredictionCorrect(predictedHold: boolean, status: FinishedStatus): boolean {

@@ -1,6 +1,16 @@
-import type { LocalDate } from './localDate';
+import { addDays, type LocalDate } from './localDate';
 
 // On Hermes, `Date` keeps the launch time zone until a restart, so every conversion names its zone.
+
+/** An instant in the ISO 8601 UTC form of `Date.prototype.toISOString`. */
+export type Timestamp = string;
+
+/** One reading of the clock. */
+export interface CurrentTime {
+  timestamp: Timestamp;
+  today: LocalDate;
+  timeZone: string;
+}
 
 const MS_PER_HOUR = 3_600_000;
 
@@ -43,4 +53,15 @@ export function getInstant(date: LocalDate, hour: number, timeZone: string): Dat
   // The first offset can lie on the other side of a daylight saving change; the second cannot.
   const estimateMs = wallClockMs - getUtcOffsetMs(wallClockMs, timeZone);
   return new Date(wallClockMs - getUtcOffsetMs(estimateMs, timeZone));
+}
+
+export function createCurrentTime(instant: Date, timeZone: string): CurrentTime {
+  return { timestamp: instant.toISOString(), today: getLocalDate(instant, timeZone), timeZone };
+}
+
+export function calculateMsUntilNextDate({ timestamp, today, timeZone }: CurrentTime): number {
+  const midnight = getInstant(addDays(today, 1), 0, timeZone);
+  // Where daylight saving time skips 00:00 (Santiago, Havana), the date starts an hour later.
+  const skippedMs = getLocalDate(midnight, timeZone) === today ? MS_PER_HOUR : 0;
+  return midnight.getTime() + skippedMs - Date.parse(timestamp);
 }

@@ -1,0 +1,16 @@
+import type { AchievementUnlock } from './achievements';
+import type { Challenge, CheckIn, MilestoneView } from './challenge';
+import type { Settings } from './settings';
+
+/** Every row of the database. */
+export interface Snapshot {
+  challenges: Challenge[];
+  checkIns: CheckIn[];
+  milestoneViews: MilestoneView[];
+  achievementUnlocks: AchievementUnlock[];
+  settings: Settings;
+}
+
+export function createEmptySnapshot(settings: Settings): Snapshot {
+  return { challenges: [], checkIns: [], milestoneViews: [], achievementUnlocks: [], settings };
+}
