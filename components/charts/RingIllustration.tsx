@@ -1,0 +1,26 @@
+import type { LucideIcon } from 'lucide-react-native';
+import { useWindowDimensions } from 'react-native';
+
+import { Icon } from '@/components/ui/Icon';
+import { CHALLENGE_DAY_COUNT } from '@/domain/challenge';
+
+import { DayRing, type RingDay } from './DayRing';
+
+const ILLUSTRATED_DAY_INDEX = 8;
+const MAX_SIZE = 136;
+
+const ILLUSTRATED_DAYS = Array.from({ length: CHALLENGE_DAY_COUNT }, (_, offset): RingDay => ({
+  dayIndex: offset + 1,
+  state: offset < ILLUSTRATED_DAY_INDEX ? 'answered' : 'upcoming',
+  isCurrent: offset + 1 === ILLUSTRATED_DAY_INDEX,
+}));
+
+/** The picture of an empty state: a decorative day ring around `icon`. */
+export function RingIllustration({ icon }: { icon: LucideIcon }) {
+  const size = Math.min(Math.round(useWindowDimensions().height / 6), MAX_SIZE);
+  return (
+    <DayRing days={ILLUSTRATED_DAYS} size={size}>
+      <Icon icon={icon} size={size * 0.28} strokeWidth={1.25} />
+    </DayRing>
+  );
+}

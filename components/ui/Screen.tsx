@@ -1,0 +1,78 @@
+import type { ReactNode } from 'react';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { spacing } from '@/constants/theme';
+import { useColors } from '@/hooks/useColors';
+
+import { Column, Row } from './Layout';
+import { ToastHost } from './ToastHost';
+
+interface ScreenProps {
+  children?: ReactNode;
+  /** A fixed row above the content. */
+  header?: ReactNode;
+  /** Fixed below the content, and above the keyboard. */
+  footer?: ReactNode;
+  floatingAction?: ReactNode;
+  /** Set it to false if `children` scroll by themselves. They then receive no padding. */
+  isScrollable?: boolean;
+}
+
+/** The frame of every screen: safe areas, keyboard avoidance, scrolling and the toast. */
+export function Screen({
+  children,
+  header,
+  footer,
+  floatingAction,
+  isScrollable = true,
+}: ScreenProps) {
+  const colors = useColors();
+  const insets = useSafeAreaInsets();
+  const contentBottomPadding = footer ? spacing.md : insets.bottom + spacing.xl;
+
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      // The keyboard covers the bottom inset, which the footer already adds.
+      keyboardVerticalOffset={-insets.bottom}
+      style={[styles.flexible, { paddingTop: insets.top, backgroundColor: colors.background }]}
+    >
+      {header && <Row style={styles.header}>{header}</Row>}
+      <View style={styles.flexible}>
+        {isScrollable ? (
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[styles.content, { paddingBottom: contentBottomPadding }]}
+          >
+            {children}
+          </ScrollView>
+        ) : (
+          children
+        )}
+        <View style={styles.overlay}>
+          <ToastHost />
+          {floatingAction}
+        </View>
+      </View>
+      {footer && (
+        <Column gap="sm" style={[styles.footer, { paddingBottom: insets.bottom + spacing.md }]}>
+          {footer}
+        </Column>
+      )}
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  flexible: { flex: 1 },
+  header: { paddingTop: spacing.sm, paddingBottom: spacing.xs, paddingHorizontal: spacing.screen },
+  content: {
+    flexGrow: 1,
+    gap: spacing.md,
+    paddingTop: spacing.sm,
+    paddingHorizontal: spacing.screen,
+  },
+  overlay: { position: 'absolute', right: 0, bottom: 0, left: 0, pointerEvents: 'box-none' },
+  footer: { paddingTop: spacing.sm, paddingHorizontal: spacing.screen },
+});
