@@ -1,0 +1,48 @@
+import { router } from 'expo-router';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { ItemPhoto } from '@/components/challenge/ItemPhoto';
+import { AppText } from '@/components/ui/AppText';
+import { Card } from '@/components/ui/Card';
+import { Icon } from '@/components/ui/Icon';
+import { Column, Row } from '@/components/ui/Layout';
+import { Touchable } from '@/components/ui/Touchable';
+import { radii, spacing } from '@/constants/theme';
+import type { FinishedChallengeSummary } from '@/domain/challenge';
+import { useFormatters } from '@/hooks/useFormatters';
+
+interface FinishedChallengeRowProps {
+  challenge: FinishedChallengeSummary;
+}
+
+export const FinishedChallengeRow = memo(function FinishedChallengeRow({
+  challenge: { id, title, priceMinorUnits, currency, photoFileName, status },
+}: FinishedChallengeRowProps) {
+  const { t } = useTranslation('challenge');
+  const price = useFormatters().formatPrice(priceMinorUnits, currency);
+  const outcome = t(`outcomeSummary.${status}`, { price });
+
+  return (
+    <Touchable label={`${title}, ${outcome}`} onPress={() => router.navigate(`/challenge/${id}`)}>
+      <Card style={styles.card}>
+        <Row>
+          <ItemPhoto fileName={photoFileName} size={44} />
+          <Column gap="none" isFlexible>
+            <AppText variant="label" numberOfLines={2}>
+              {title}
+            </AppText>
+            <AppText variant="caption" color={status === 'skipped' ? 'accent' : 'textSecondary'}>
+              {outcome}
+            </AppText>
+          </Column>
+          <Icon icon={ChevronRight} size={16} />
+        </Row>
+      </Card>
+    </Touchable>
+  );
+});
+
+const styles = StyleSheet.create({ card: { padding: spacing.md, borderRadius: radii.control } });

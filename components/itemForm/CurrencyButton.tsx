@@ -1,0 +1,50 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import { useTranslation } from 'react-i18next';
+
+import { AppText } from '@/components/ui/AppText';
+import { CurrencySheet } from '@/components/ui/CurrencySheet';
+import { Icon } from '@/components/ui/Icon';
+import { Row } from '@/components/ui/Layout';
+import { Touchable } from '@/components/ui/Touchable';
+import { radii, sizes, spacing } from '@/constants/theme';
+import type { Currency } from '@/domain/currency';
+import { createStyleHook } from '@/hooks/createStyleHook';
+import { useSheetState } from '@/hooks/useSheetState';
+
+interface CurrencyButtonProps {
+  currency: Currency;
+  onSelect(currency: Currency): void;
+}
+
+export function CurrencyButton({ currency, onSelect }: CurrencyButtonProps) {
+  const { t } = useTranslation('itemForm');
+  const styles = useStyles();
+  const { openSheet, sheetProps } = useSheetState();
+
+  return (
+    <>
+      <Touchable label={`${t('currency')}, ${currency}`} onPress={openSheet} style={styles.target}>
+        <Row gap="xs" style={styles.chip}>
+          <AppText variant="bodyStrong">{currency}</AppText>
+          <Icon icon={ChevronDown} size={16} />
+        </Row>
+      </Touchable>
+      <CurrencySheet
+        {...sheetProps}
+        title={t('currency')}
+        selectedValue={currency}
+        onSelect={onSelect}
+      />
+    </>
+  );
+}
+
+const useStyles = createStyleHook((colors) => ({
+  target: { minHeight: sizes.touchTarget, justifyContent: 'center' },
+  chip: {
+    paddingHorizontal: spacing.md,
+    paddingVertical: 6,
+    borderRadius: radii.pill,
+    backgroundColor: colors.surfaceMuted,
+  },
+}));
