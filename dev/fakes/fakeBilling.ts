@@ -2,10 +2,11 @@ import type {
   Billing,
   BillingError,
   EntitlementChange,
-  EntitlementListener,
   ProductResult,
   PurchaseResult,
 } from '@/services/billing';
+
+import { createListenerSet } from './listenerSet';
 
 export const FAKE_PURCHASE_TOKEN = 'fake-purchase-token';
 
@@ -40,7 +41,7 @@ export interface FakeBilling extends Billing, FakeBillingState {
 const PURCHASED: EntitlementChange = { status: 'purchased', purchaseToken: FAKE_PURCHASE_TOKEN };
 
 export function createFakeBilling(initialState: Partial<FakeBillingState> = {}): FakeBilling {
-  const listeners = new Set<EntitlementListener>();
+  const listeners = createListenerSet<[EntitlementChange]>();
   const deferredMethodNames = new Set<AsyncMethodName>();
   const deferredCallResolvers: (() => void)[] = [];
 
@@ -76,7 +77,7 @@ export function createFakeBilling(initialState: Partial<FakeBillingState> = {}):
 
   function emitChange(change: EntitlementChange): void {
     billing.accountStatus = change.status;
-    listeners.forEach((listener) => listener(change));
+    listeners.emitEvent(change);
   }
 
   const billing: FakeBilling = {
@@ -91,10 +92,7 @@ export function createFakeBilling(initialState: Partial<FakeBillingState> = {}):
     buyProduct: () => simulateCall('buyProduct', applyPurchaseOutcome),
     restorePurchase: () => simulateCall('restorePurchase', getAccountResult),
     getCurrentEntitlement: () => simulateCall('getCurrentEntitlement', getAccountResult),
-    addEntitlementListener(listener) {
-      listeners.add(listener);
-      return () => void listeners.delete(listener);
-    },
+    addEntitlementListener: listeners.addListener,
 
     deferCalls: (methodName) => void deferredMethodNames.add(methodName),
     completeDeferredCalls() {

@@ -1,0 +1,12 @@
+import type { AppLifecycle } from '@/services/appLifecycle';
+
+import { createListenerSet } from './listenerSet';
+
+export interface FakeAppLifecycle extends AppLifecycle {
+  emitState(isActive: boolean): void;
+}
+
+export function createFakeAppLifecycle(): FakeAppLifecycle {
+  const { addListener, emitEvent } = createListenerSet<[boolean]>();
+  return { addStateListener: addListener, emitState: emitEvent };
+}

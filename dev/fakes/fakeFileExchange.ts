@@ -1,0 +1,40 @@
+import type { FileExchange, OutgoingFile, PickedFile } from '@/services/fileExchange';
+
+export interface FakeFileExchange extends FileExchange {
+  sharedFiles: { fileName: string; mimeType: string; bytes: Uint8Array }[];
+  /** The content that the picker returns. Null cancels it. */
+  pickedBytes: Uint8Array | null;
+}
+
+export async function collectContent({ writeContent }: OutgoingFile) {
+  const chunks: Uint8Array[] = [];
+  await writeContent((chunk) => chunks.push(chunk));
+  const bytes = new Uint8Array(chunks.reduce((sum, chunk) => sum + chunk.length, 0));
+  let offset = 0;
+  for (const chunk of chunks) {
+    bytes.set(chunk, offset);
+    offset += chunk.length;
+  }
+  return bytes;
+}
+
+export function createPickedFile(bytes: Uint8Array): PickedFile {
+  return {
+    byteCount: bytes.length,
+    readBytes: async (offset, length) => bytes.slice(offset, offset + length),
+    closeFile() {},
+  };
+}
+
+export function createFakeFileExchange(): FakeFileExchange {
+  const fileExchange: FakeFileExchange = {
+    sharedFiles: [],
+    pickedBytes: null,
+    async shareFile(file) {
+      const { fileName, mimeType } = file;
+      fileExchange.sharedFiles.push({ fileName, mimeType, bytes: await collectContent(file) });
+    },
+    pickFile: async () => fileExchange.pickedBytes && createPickedFile(fileExchange.pickedBytes),
+  };
+  return fileExchange;
+}
