@@ -4,6 +4,8 @@ export interface FakeFileExchange extends FileExchange {
   sharedFiles: { fileName: string; mimeType: string; bytes: Uint8Array }[];
   /** The content that the picker returns. Null cancels it. */
   pickedBytes: Uint8Array | null;
+  /** The picked files that have not been closed. */
+  openFileCount: number;
 }
 
 export async function collectContent({ writeContent }: OutgoingFile) {
@@ -30,11 +32,21 @@ export function createFakeFileExchange(): FakeFileExchange {
   const fileExchange: FakeFileExchange = {
     sharedFiles: [],
     pickedBytes: null,
+    openFileCount: 0,
     async shareFile(file) {
       const { fileName, mimeType } = file;
       fileExchange.sharedFiles.push({ fileName, mimeType, bytes: await collectContent(file) });
     },
-    pickFile: async () => fileExchange.pickedBytes && createPickedFile(fileExchange.pickedBytes),
+    async pickFile(assertByteCount) {
+      if (!fileExchange.pickedBytes) return null;
+      assertByteCount(fileExchange.pickedBytes.length);
+      fileExchange.openFileCount += 1;
+      return {
+        ...createPickedFile(fileExchange.pickedBytes),
+        closeFile: () => void (fileExchange.openFileCount -= 1),
+      };
+    },
+    async deleteExpiredFiles() {},
   };
   return fileExchange;
 }

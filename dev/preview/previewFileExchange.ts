@@ -1,6 +1,6 @@
 import type { FileExchange } from '@/services/fileExchange';
 
-import { collectContent, createPickedFile } from '../fakes/fakeFileExchange';
+import { collectContent } from '../fakes/fakeFileExchange';
 
 /** Shares by downloading, and picks through a file input. */
 export function createPreviewFileExchange(): FileExchange {
@@ -11,7 +11,7 @@ export function createPreviewFileExchange(): FileExchange {
       link.download = file.fileName;
       link.click();
     },
-    async pickFile() {
+    async pickFile(assertByteCount) {
       const input = document.createElement('input');
       input.type = 'file';
       await new Promise((resolve) => {
@@ -19,7 +19,15 @@ export function createPreviewFileExchange(): FileExchange {
         input.click();
       });
       const file = input.files?.[0];
-      return file ? createPickedFile(new Uint8Array(await file.arrayBuffer())) : null;
+      if (!file) return null;
+      assertByteCount(file.size);
+      return {
+        byteCount: file.size,
+        readBytes: async (offset, length) =>
+          new Uint8Array(await file.slice(offset, offset + length).arrayBuffer()),
+        closeFile() {},
+      };
     },
+    async deleteExpiredFiles() {},
   };
 }
