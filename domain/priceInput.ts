@@ -16,7 +16,7 @@ export type PriceInputResult =
 
 const MAX_INPUT_LENGTH = 64;
 
-// Each pattern matches the lowercase text around the amount, joined without spaces or periods.
+// Each pattern matches the lowercase text around the amount, without `MARKER_NOISE`.
 const CURRENCY_MARKERS: Record<Currency, RegExp> = {
   EUR: /^(€|eur|euros?)+$/,
   USD: /^\$?usd?\$?(usd)?$/,
@@ -32,6 +32,7 @@ const INVISIBLE_CHARACTERS = /[\u200b-\u200f\u202a-\u202e\u2060-\u2069]/g;
 const CURRENCY_AS_DECIMAL_MARK = /^(\d[\d .]*?) ?([€$£]) ?(\d{2})$/; // 19€99
 const DASH_AS_ZERO_DECIMALS = /(\d)[.,][-–—]+/; // 129.-
 const PREFIX_AMOUNT_SUFFIX = /^((?:s?fr\.|[^\d.,])*)([.,]?\d[\d.,'’ ]*)(\D*)$/;
+const MARKER_NOISE = /[ .*]|ttc/g; // 129,00 € TTC*
 const MINUS_SIGN = /[-−–—]/;
 
 // One separator throughout, before each group of three digits.
@@ -44,7 +45,7 @@ function splitCurrencyMarker(text: string): { amount: string; marker: string } |
   );
   if (!match) return null;
   const [, prefix, amount = '', suffix] = match;
-  return { amount: amount.trim(), marker: `${prefix}${suffix}`.replace(/[ .]/g, '') };
+  return { amount: amount.trim(), marker: `${prefix}${suffix}`.replace(MARKER_NOISE, '') };
 }
 
 function normalizePriceText(text: string): string {
