@@ -38,7 +38,8 @@ export function createSettingsStore({ database, deviceInfo }: Services) {
 
     async updateSettings(changes) {
       const settings = await database.runTransaction(async (connection) => {
-        const updatedSettings = { ...get().settings, ...changes };
+        const storedSettings = (await findSettings(connection)) ?? get().settings;
+        const updatedSettings = { ...storedSettings, ...changes };
         await upsertSettings(connection, updatedSettings);
         return updatedSettings;
       });
