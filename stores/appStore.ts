@@ -36,7 +36,7 @@ interface Dependencies {
 }
 
 export function createAppStore(services: Services, stores: Dependencies) {
-  const { cacheStorage, database, deviceInfo, logger } = services;
+  const { cacheStorage, database, deviceInfo, logger, photoStorage } = services;
   const { refreshChallenges } = stores.challenges.getState();
   const { checkEntitlement, loadCachedEntitlement } = stores.premium.getState();
   const { loadSettings } = stores.settings.getState();
@@ -86,6 +86,10 @@ export function createAppStore(services: Services, stores: Dependencies) {
         const defaultSettings = createDefaultSettings(deviceInfo.getLocale());
         await get().replaceAllData(createEmptySnapshot(defaultSettings));
         await database.purgeDeletedRows();
+        // `replaceAllData` tolerates a photo that cannot be deleted; this action must report it.
+        for (const fileName of await photoStorage.listPhotos()) {
+          await photoStorage.deletePhoto(fileName);
+        }
         await cacheStorage.clearCaches();
         showToast({ kind: 'success', message: i18n.t('deleteAll.done', { ns: 'settings' }) });
       },
