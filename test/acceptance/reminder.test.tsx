@@ -1,0 +1,18 @@
+import { screen } from '@testing-library/react-native';
+
+import { renderApp } from '../support/renderApp';
+import { pressControl } from '../support/userActions';
+
+describe('acceptance 8: reminder permission denied', () => {
+  test('a warning links to the system settings', async () => {
+    const { externalLinks, notifier } = await renderApp({ challenges: [{}] });
+    notifier.permission = 'denied';
+
+    await pressControl('tab', 'Settings');
+    await pressControl('switch', 'Daily reminder');
+    await pressControl('link', 'Open system settings');
+
+    expect(screen.getByText('Notifications are off for Unbought.')).toBeOnTheScreen();
+    expect(externalLinks.openSystemSettings).toHaveBeenCalledTimes(1);
+  });
+});
