@@ -1,8 +1,14 @@
 const { getDefaultConfig } = require('expo/metro-config');
+const { require: requireTypeScript } = require('tsx/cjs/api');
+
+const { handleShopRequest } = requireTypeScript('./shop/shopMiddleware.ts', __filename);
 
 const config = getDefaultConfig(__dirname);
 
 // expo-sqlite loads SQLite as a WebAssembly asset in the browser.
 config.resolver.assetExts.push('wasm');
+
+config.server.enhanceMiddleware = (metroMiddleware) => (request, response, next) =>
+  handleShopRequest(request, response, () => metroMiddleware(request, response, next));
 
 module.exports = config;

@@ -1,20 +1,26 @@
 import { randomUUID } from 'expo-crypto';
 import { openDatabaseAsync } from 'expo-sqlite';
+import type { ComponentType } from 'react';
 
 import { createDatabase, type Database } from '@/data/database';
 
 import { type AppLifecycle, createAppLifecycle } from './appLifecycle';
 import { type Billing, createBilling } from './billing';
+import { BrowserView, type BrowserViewProps } from './browserView';
 import { type CacheStorage, createCacheStorage } from './cacheStorage';
+import { type Clipboard, createClipboard } from './clipboard';
 import { type Clock, createClock } from './clock';
 import { createDeviceInfo, type DeviceInfo } from './deviceInfo';
 import { createEntitlementStorage, type EntitlementStorage } from './entitlementStorage';
 import { createExternalLinks, type ExternalLinks } from './externalLinks';
 import { createFileExchange, type FileExchange } from './fileExchange';
 import { createHaptics, type Haptics } from './haptics';
+import { createImageDownloader, type ImageDownloader } from './imageDownloader';
 import { createIncomingShare, type IncomingShare } from './incomingShare';
 import { createLogger, type Logger } from './logger';
+import { createNetworkStatus, type NetworkStatus } from './networkStatus';
 import { createNotifier, type Notifier } from './notifier';
+import { createPageFetcher, type PageFetcher } from './pageFetcher';
 import { createPhotoPicker, type PhotoPicker } from './photoPicker';
 import { createPhotoStorage, type PhotoStorage } from './photoStorage';
 
@@ -24,7 +30,9 @@ export const DATABASE_FILE_NAME = 'unbought.db';
 export interface Services {
   appLifecycle: AppLifecycle;
   billing: Billing;
+  BrowserView: ComponentType<BrowserViewProps>;
   cacheStorage: CacheStorage;
+  clipboard: Clipboard;
   clock: Clock;
   createUuid(): string;
   database: Database;
@@ -33,9 +41,12 @@ export interface Services {
   externalLinks: ExternalLinks;
   fileExchange: FileExchange;
   haptics: Haptics;
+  imageDownloader: ImageDownloader;
   incomingShare: IncomingShare;
   logger: Logger;
+  networkStatus: NetworkStatus;
   notifier: Notifier;
+  pageFetcher: PageFetcher;
   photoPicker: PhotoPicker;
   photoStorage: PhotoStorage;
 }
@@ -45,7 +56,9 @@ export function createDeviceServices(): Services {
   return {
     appLifecycle: createAppLifecycle(),
     billing: createBilling(),
+    BrowserView,
     cacheStorage: createCacheStorage(),
+    clipboard: createClipboard(),
     clock: createClock(),
     createUuid: randomUUID,
     database: createDatabase(() => openDatabaseAsync(DATABASE_FILE_NAME)),
@@ -54,9 +67,12 @@ export function createDeviceServices(): Services {
     externalLinks: createExternalLinks(),
     fileExchange: createFileExchange(),
     haptics: createHaptics(logger),
+    imageDownloader: createImageDownloader(),
     incomingShare: createIncomingShare(),
     logger,
+    networkStatus: createNetworkStatus(logger),
     notifier: createNotifier(),
+    pageFetcher: createPageFetcher(),
     photoPicker: createPhotoPicker(),
     photoStorage: createPhotoStorage(),
   };

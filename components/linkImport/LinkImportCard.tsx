@@ -1,11 +1,105 @@
+import { router, useIsFocused } from 'expo-router';
+import Download from 'lucide-react-native/icons/download';
+import Globe from 'lucide-react-native/icons/globe';
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+
 import { LinkField } from '@/components/itemForm/LinkField';
 import type { ItemFormProps } from '@/components/itemForm/useItemForm';
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
+import { Row, StackingRow } from '@/components/ui/Layout';
+import { Notice } from '@/components/ui/Notice';
+import { Pill } from '@/components/ui/Pill';
+import { usePremiumStore } from '@/contexts/StoresContext';
+import type { ItemForm } from '@/domain/itemForm';
+
+import { ImportProgressRow } from './ImportProgressRow';
+import { ImportResultNotice } from './ImportResultNotice';
+import { useLinkImportStore } from './LinkImportProvider';
+import { PasteOffer } from './PasteOffer';
+import { useIsOnline } from './useIsOnline';
 
 export function LinkImportCard(formProps: ItemFormProps) {
+  const { t } = useTranslation(['linkImport', 'premium']);
+  const isPremium = usePremiumStore((state) => state.isPremium);
+  const { progress, importLink, cancelImport } = useLinkImportStore((state) => state);
+  const isOnline = useIsOnline();
+  const isFocused = useIsFocused();
+
+  // Opening the browser makes the offer due. An import, from there or from here, withdraws it.
+  const [isPasteOfferDue, setIsPasteOfferDue] = useState(false);
+  if (isPasteOfferDue && progress.status !== 'idle') setIsPasteOfferDue(false);
+
+  // A free user's button opens Premium, which has its own offline state.
+  const isImportDisabled = isPremium && !isOnline;
+
+  function startImport(): void {
+    Keyboard.dismiss();
+    if (isPremium) void importLink();
+    else router.navigate('/premium?reason=import');
+  }
+
+  function openBrowser(): void {
+    cancelImport();
+    setIsPasteOfferDue(true);
+    router.navigate('/browser');
+  }
+
+  function changeLink(changes: Partial<ItemForm>): void {
+    setIsPasteOfferDue(false);
+    formProps.onChange(changes);
+  }
+
   return (
     <Card>
-      <LinkField {...formProps} />
+      <Row justify="space-between" isWrapping>
+        <AppText role="heading" variant="overline">
+          {t('title')}
+        </AppText>
+        {!isPremium && <Pill label={t('premium:name')} icon={Sparkles} tone="highlight" />}
+      </Row>
+      <LinkField
+        {...formProps}
+        errors={
+          progress.status === 'invalid_link' ? { link: progress.errorCode } : formProps.errors
+        }
+        onChange={changeLink}
+        isLabelHidden
+      />
+      {progress.status === 'reading_page' || progress.status === 'saving_photo' ? (
+        <ImportProgressRow message={t(`progress.${progress.status}`)} onCancel={cancelImport} />
+      ) : (
+        <StackingRow gap="sm">
+          <Button
+            label={t('import')}
+            icon={Download}
+            variant="secondary"
+            isDisabled={isImportDisabled}
+            isFlexible
+            onPress={startImport}
+          />
+          <Button
+            label={t('browse')}
+            icon={Globe}
+            variant="secondary"
+            isFlexible
+            onPress={openBrowser}
+          />
+        </StackingRow>
+      )}
+      {isImportDisabled && <Notice message={t('offline')} icon={WifiOff} />}
+      <ImportResultNotice progress={progress} />
+      {isPasteOfferDue && isPremium && isFocused && (
+        <PasteOffer
+          onPaste={(linkText) => changeLink({ linkText })}
+          onDecline={() => setIsPasteOfferDue(false)}
+        />
+      )}
     </Card>
   );
 }

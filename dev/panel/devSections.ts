@@ -1,9 +1,11 @@
 import { readSnapshot, writeSnapshot } from '@/data/snapshot';
+import { router } from 'expo-router';
 
 import { devServices, fakes, isBrowserPreview } from '../devServices';
 import { buildSnapshot } from '../sampleData/buildSnapshot';
 import type { SampleChallenge } from '../sampleData/sampleChallenge';
 import { SAMPLE_SETS } from '../sampleData/sampleSets';
+import { PRODUCTS, REDIRECTS, SHOP_ORIGIN } from '../shop/shopCatalog';
 
 export interface DevSection {
   title: string;
@@ -12,7 +14,7 @@ export interface DevSection {
   actions: Record<string, () => unknown>;
 }
 
-const { billing, clock, notifier, sqlFaults } = fakes;
+const { billing, clipboard, clock, networkStatus, notifier, sqlFaults } = fakes;
 
 function loadSamples(samples: SampleChallenge[]): Promise<void> {
   return devServices.database.runTransaction(async (connection) => {
@@ -61,6 +63,35 @@ const storeSection: DevSection = {
   },
 };
 
+const shopSection: DevSection = {
+  title: `Start a challenge from ${SHOP_ORIGIN}`,
+  actions: Object.fromEntries(
+    Object.keys({ ...PRODUCTS, ...REDIRECTS }).map((path) => [
+      path,
+      () => router.navigate({ pathname: '/challenge/new', params: { text: SHOP_ORIGIN + path } }),
+    ]),
+  ),
+};
+
+const networkSection: DevSection = {
+  title: 'Network',
+  getStatus: () => (networkStatus.isOnline() ? 'online' : 'offline'),
+  actions: {
+    'Go offline': () => networkStatus.emitStatus(false),
+    'Go online': () => networkStatus.emitStatus(true),
+  },
+};
+
+const clipboardSection: DevSection = {
+  title: 'Clipboard',
+  getStatus: () => clipboard.text || 'empty',
+  actions: {
+    'Copy a shop link': () => (clipboard.text = `${SHOP_ORIGIN}/complete`),
+    'Copy plain text': () => (clipboard.text = 'Milk, eggs, bread'),
+    'Clear the clipboard': () => (clipboard.text = ''),
+  },
+};
+
 const notificationSection: DevSection = {
   title: 'Notifications',
   getStatus() {
@@ -90,6 +121,8 @@ export const DEV_SECTIONS = [
   dateSection,
   sampleSection,
   storeSection,
-  ...(isBrowserPreview ? [notificationSection] : []),
+  shopSection,
+  networkSection,
+  ...(isBrowserPreview ? [clipboardSection, notificationSection] : []),
   databaseSection,
 ];

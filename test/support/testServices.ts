@@ -4,11 +4,15 @@ import { createDatabase } from '@/data/database';
 import { readSnapshot, writeSnapshot } from '@/data/snapshot';
 import { createFakeAppLifecycle } from '@/dev/fakes/fakeAppLifecycle';
 import { createFakeBilling, FAKE_PURCHASE_TOKEN } from '@/dev/fakes/fakeBilling';
+import { createFakeBrowserView } from '@/dev/fakes/fakeBrowserView';
+import { createFakeClipboard } from '@/dev/fakes/fakeClipboard';
 import { createFakeClock } from '@/dev/fakes/fakeClock';
 import { createFakeEntitlementStorage } from '@/dev/fakes/fakeEntitlementStorage';
 import { createFakeFileExchange } from '@/dev/fakes/fakeFileExchange';
+import { createFakeNetworkStatus } from '@/dev/fakes/fakeNetworkStatus';
 import { createFakeNotifier } from '@/dev/fakes/fakeNotifier';
 import { createFakePhotoStorage } from '@/dev/fakes/fakePhotoStorage';
+import { createFakeImageDownloader, createFakePageFetcher } from '@/dev/fakes/fakeTransfers';
 import { createSqlFaults, injectSqlFaults } from '@/dev/fakes/sqlFaults';
 import { buildSnapshot } from '@/dev/sampleData/buildSnapshot';
 import type { SampleChallenge } from '@/dev/sampleData/sampleChallenge';
@@ -45,12 +49,15 @@ export async function createTestServices(options: TestOptions = {}) {
   clock.setTime(time);
   const connection = openNodeSqlite(options.databasePath);
   const sqlFaults = createSqlFaults();
+  const networkStatus = createFakeNetworkStatus();
   const purchaseToken = isPremium ? FAKE_PURCHASE_TOKEN : null;
 
   const services = {
     appLifecycle: createFakeAppLifecycle(),
     billing: createFakeBilling({ accountStatus: isPremium ? 'purchased' : 'not_owned' }),
+    BrowserView: createFakeBrowserView(networkStatus),
     cacheStorage: { clearCaches: jest.fn(async () => {}) },
+    clipboard: createFakeClipboard(),
     clock,
     createUuid: randomUUID,
     database: createDatabase(async () => injectSqlFaults(connection, sqlFaults)),
@@ -59,9 +66,12 @@ export async function createTestServices(options: TestOptions = {}) {
     externalLinks: { openUrl: jest.fn(), openSystemSettings: jest.fn() },
     fileExchange: createFakeFileExchange(),
     haptics: { playSelection: jest.fn(), playSuccess: jest.fn() },
+    imageDownloader: createFakeImageDownloader(),
     incomingShare: { consumeSharedText: jest.fn(() => '') },
     logger: { logError: jest.fn() },
+    networkStatus,
     notifier: createFakeNotifier(),
+    pageFetcher: createFakePageFetcher(),
     photoPicker: {
       pickPhoto: jest.fn().mockResolvedValue({ status: 'picked', temporaryUri: 'file:///picked' }),
     },
