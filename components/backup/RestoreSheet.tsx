@@ -15,6 +15,7 @@ export function RestoreSheet({ preview, state }: { preview: RestorePreview; stat
   const { formatDate } = useFormatters();
   const isRestoring = state.runningTask === 'restore';
   const isDestructive = Object.values(preview.currentCounts).some((count) => count > 0);
+  const textKey = isDestructive ? 'confirmation.replacing' : 'confirmation.empty';
 
   return (
     <Sheet
@@ -25,7 +26,7 @@ export function RestoreSheet({ preview, state }: { preview: RestorePreview; stat
         <>
           <TaskStatus state={state} />
           <Button
-            label={t('confirmation.confirm')}
+            label={t(`${textKey}.confirm`)}
             variant={isDestructive ? 'danger' : 'primary'}
             isBusy={isRestoring}
             onPress={state.confirmRestore}
@@ -40,7 +41,7 @@ export function RestoreSheet({ preview, state }: { preview: RestorePreview; stat
       }
     >
       <AppText color="textSecondary">
-        {t('confirmation.message', { date: formatDate(preview.backupDate, 'longDate') })}
+        {t(`${textKey}.message`, { date: formatDate(preview.backupDate, 'longDate') })}
       </AppText>
       <ComparisonTable preview={preview} />
     </Sheet>

@@ -16,6 +16,9 @@ const END_RECORD_LENGTH = 22;
 const MAX_COMMENT_LENGTH = 0xffff;
 const ZIP64_MARKER = 0xffffffff;
 
+export const STORE_METHOD = 0;
+export const DEFLATE_METHOD = 8;
+
 export interface RandomAccessFile {
   byteCount: number;
   readBytes(offset: number, length: number): Promise<Uint8Array>;
@@ -86,7 +89,7 @@ function parseCentralHeader(bytes: Uint8Array): { entry: ZipEntry; headerLength:
       ),
       isEncrypted: (header.getUint16(8, true) & 1) === 1,
       compressionMethod: header.getUint16(10, true),
-      crc32: header.getInt32(16, true),
+      crc32: header.getUint32(16, true),
       compressedByteCount: header.getUint32(20, true),
       byteCount: header.getUint32(24, true),
       localHeaderOffset: header.getUint32(42, true),

@@ -1,21 +1,18 @@
-import { Inflate, ZipPassThrough } from 'fflate';
+import { Inflate } from 'fflate';
 
 import { BackupError } from './backupError';
+import { calculateCrc32 } from './crc32';
 import { assertWithinLimit } from './format';
-import { type RandomAccessFile, readCompressedBytes, type ZipEntry } from './zipDirectory';
+import {
+  DEFLATE_METHOD,
+  type RandomAccessFile,
+  readCompressedBytes,
+  STORE_METHOD,
+  type ZipEntry,
+} from './zipDirectory';
 
-const STORE_METHOD = 0;
-const DEFLATE_METHOD = 8;
 // Deflate expands at most 1,032 times, so one chunk yields at most 17 MB.
 const INFLATE_CHUNK_LENGTH = 16_384;
-
-/** fflate exposes its CRC-32 only as a property of a zip entry. */
-function calculateCrc32(bytes: Uint8Array): number {
-  const entry = new ZipPassThrough('');
-  entry.ondata = () => {};
-  entry.push(bytes, true);
-  return entry.crc;
-}
 
 /** Stops at the first chunk that exceeds the declared `byteCount`, where `set` throws. */
 function inflateEntry({ name, byteCount }: ZipEntry, compressedBytes: Uint8Array): Uint8Array {

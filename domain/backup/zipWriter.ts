@@ -1,6 +1,8 @@
-import { Zip, ZipPassThrough } from 'fflate';
+import { Zip, type ZipInputFile } from 'fflate';
 
+import { calculateCrc32 } from './crc32';
 import { assertWithinLimit } from './format';
+import { STORE_METHOD } from './zipDirectory';
 
 // fflate defaults to the device's clock, and fails if that is outside the years 1980 to 2099.
 const ENTRY_MODIFICATION_TIME = '2027-01-01T12:00:00';
@@ -18,10 +20,15 @@ export function createZipWriter(appendBytes: (bytes: Uint8Array) => void) {
   return {
     writeEntry(name: string, bytes: Uint8Array): void {
       assertWithinLimit('entryByteCount', bytes.length);
-      const entry = new ZipPassThrough(name);
-      entry.mtime = ENTRY_MODIFICATION_TIME;
+      const entry: ZipInputFile = {
+        filename: name,
+        compression: STORE_METHOD,
+        size: bytes.length,
+        crc: calculateCrc32(bytes),
+        mtime: ENTRY_MODIFICATION_TIME,
+      };
       zip.add(entry);
-      entry.push(bytes, true);
+      entry.ondata?.(null, new Uint8Array(bytes), true);
     },
     writeCentralDirectory: () => zip.end(),
   };
