@@ -4,6 +4,7 @@ import { BackupError } from '@/domain/backup/backupError';
 import { LIMITS } from '@/domain/backup/format';
 import { readBackup } from '@/domain/backup/readBackup';
 
+import { readBackupBytes, readContent } from './readBytes';
 import {
   editEntries,
   editJsonEntry,
@@ -13,7 +14,6 @@ import {
   PHOTO_ENTRY,
   readBackupFixture,
 } from '../../fixtures/backupVariants';
-import { readBackupBytes, readContent } from './readBytes';
 
 type Entry = [name: string, bytes: Uint8Array];
 

@@ -1,6 +1,7 @@
 import { getSampleId } from '@/dev/sampleData/sampleChallenge';
 import { LIMITS } from '@/domain/backup/format';
 
+import { readBackupBytes } from './readBytes';
 import {
   editJsonEntry,
   LAMP_ENTRY,
@@ -8,7 +9,6 @@ import {
   SHOES_ENTRY,
 } from '../../fixtures/backupVariants';
 import { LAMP_ID, SHOES_ID, SNAPSHOT_V1 } from '../../fixtures/version1';
-import { readBackupBytes } from './readBytes';
 
 const [CHECK_IN] = SNAPSHOT_V1.checkIns;
 const [VIEW] = SNAPSHOT_V1.milestoneViews;

@@ -3,6 +3,7 @@ import { Unzip, unzipSync } from 'fflate';
 import { LIMITS } from '@/domain/backup/format';
 import { writeBackup } from '@/domain/backup/writeBackup';
 
+import { readContent } from './readBytes';
 import {
   LAMP_ENTRY,
   MANIFEST_ENTRY,
@@ -10,7 +11,6 @@ import {
   SHOES_ENTRY,
 } from '../../fixtures/backupVariants';
 import { SNAPSHOT_V1 } from '../../fixtures/version1';
-import { readContent } from './readBytes';
 
 const PHOTO_WITH_SIGNATURES = Uint8Array.from(
   Buffer.from(

@@ -1,9 +1,9 @@
 import { unzipSync, zipSync } from 'fflate';
 
+import { startBackupStore } from './support';
 import { editJsonEntry, MANIFEST_ENTRY, readBackupFixture } from '../../fixtures/backupVariants';
 import { LAMP_ID, SNAPSHOT_V1 } from '../../fixtures/version1';
 import { launchStores } from '../../support/startStores';
-import { startBackupStore } from './support';
 
 const FIXTURE = readBackupFixture();
 

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import {
   MAX_CONFIDENCE,
@@ -16,9 +16,9 @@ import { REMINDER_SLOTS } from '@/domain/settings';
 import { normalizeText, truncateText } from '@/domain/textInput';
 import type { Stores } from '@/stores/stores';
 
+import { startBackupStore } from './support';
 import { PROPERTY_OPTIONS } from '../../support/propertyOptions';
 import type { TestServices } from '../../support/testServices';
-import { startBackupStore } from './support';
 
 function createTextArbitrary(maxLength: number) {
   return fc

@@ -2,6 +2,7 @@ import { copyFileSync, mkdtempSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
+import { startBackupStore } from './support';
 import {
   BACKUP_V1_PATH,
   DATABASE_V1_PATH,
@@ -9,7 +10,6 @@ import {
   SNAPSHOT_V1,
 } from '../../fixtures/version1';
 import { startStores } from '../../support/startStores';
-import { startBackupStore } from './support';
 
 const temporaryDirectory = mkdtempSync(join(tmpdir(), 'unbought-'));
 
