@@ -91,7 +91,11 @@ export function BrowserView({ ref, initialUrl, onStateChange }: BrowserViewProps
       }
       onLoadProgress={({ nativeEvent }) => onStateChange({ progress: nativeEvent.progress })}
       onMessage={({ nativeEvent }) => pageReader.receiveMessage(nativeEvent.data, nativeEvent.url)}
-      onError={() => onStateChange({ hasFailed: true })}
+      onError={(event) => {
+        // Suppresses the library's own, untranslated error view.
+        event.preventDefault();
+        onStateChange({ hasFailed: true });
+      }}
       onRenderProcessGone={reportProcessExit}
       onContentProcessDidTerminate={reportProcessExit}
     />

@@ -16,13 +16,14 @@ import type { Services } from '@/services/services';
 
 import type { DraftState } from './draftStore';
 import { deleteUnreferencedPhotos } from './photoCleanup';
-import { downloadPhoto } from './photoDownload';
+import { downloadPhoto, type PhotoDownloadResult, type PhotoErrorCode } from './photoDownload';
 import type { SettingsState } from './settingsStore';
 
 /** Two frames, in which the reading state is drawn before the parser blocks the thread. */
 const PARSE_DELAY_MS = 34;
 
-export type ImportErrorCode = Exclude<TransferErrorCode, 'cancelled'> | ProductErrorCode;
+export type ImportErrorCode =
+  Exclude<TransferErrorCode, 'cancelled'> | ProductErrorCode | PhotoErrorCode;
 
 export type ImportProgress =
   | { status: 'idle' | 'reading_page' | 'saving_photo' | 'complete' | 'missing_link' }
@@ -86,29 +87,36 @@ export function createLinkImportStore(services: Services, stores: Dependencies) 
     updateDraft(changes);
   }
 
-  async function applyPage({ html, url }: WebPage, { baseline, options }: ImportRun) {
-    await new Promise((resolve) => setTimeout(resolve, PARSE_DELAY_MS));
-    if (options.signal.aborted) return;
-    const product = parseProductPage(html, url);
-    const { fields, errorCode } = mapProductToFields(product, getSettings().language);
-    applyFields(fields, baseline);
-
-    let photoFileName: string | null = null;
-    if (product.imageUrl) {
-      setProgress({ status: 'saving_photo' });
-      photoFileName = await downloadPhoto(services, product.imageUrl, options);
-      if (photoFileName) await applyPhoto(photoFileName, { baseline, options });
-      if (options.signal.aborted) return;
-    }
-
-    if (fields.title && fields.priceText && photoFileName) setProgress({ status: 'complete' });
-    else setProgress({ status: 'incomplete', errorCode, pageCurrency: product.currency });
-  }
-
-  async function applyPhoto(photoFileName: string, { baseline, options }: ImportRun) {
+  async function applyPhoto(imageUrl: string, { baseline, options }: ImportRun) {
+    const photo = await downloadPhoto(services, imageUrl, options);
+    const photoFileName = photo.fileName;
+    if (!photoFileName) return photo;
     if (!options.signal.aborted) applyFields({ photoFileName }, baseline);
     if (getForm().photoFileName !== photoFileName) {
       await deleteUnreferencedPhotos(services, [photoFileName]);
+    }
+    return photo;
+  }
+
+  async function applyPage({ html, url }: WebPage, run: ImportRun): Promise<void> {
+    await new Promise((resolve) => setTimeout(resolve, PARSE_DELAY_MS));
+    if (run.options.signal.aborted) return;
+    const product = parseProductPage(html, url);
+    const { fields, errorCode } = mapProductToFields(product, getSettings().language);
+    applyFields(fields, run.baseline);
+
+    let photo: PhotoDownloadResult = {};
+    if (product.imageUrl) {
+      setProgress({ status: 'saving_photo' });
+      photo = await applyPhoto(product.imageUrl, run);
+      if (run.options.signal.aborted) return;
+    }
+
+    if (fields.title && fields.priceText && photo.fileName) {
+      setProgress({ status: 'complete' });
+    } else {
+      const pageCurrency = product.currency;
+      setProgress({ status: 'incomplete', errorCode: errorCode ?? photo.errorCode, pageCurrency });
     }
   }
 
@@ -140,8 +148,9 @@ export function createLinkImportStore(services: Services, stores: Dependencies) 
     const hasLinkChanged = draft.linkText !== previousState.draft.linkText;
     // Leaving the first step confirms the title and price. The photo can still arrive.
     const isItemConfirmed = stepIndex > 0 && store.getState().progress.status === 'reading_page';
-    if (hasLinkChanged || isItemConfirmed) cancelImport();
-    if (!isDraftStarted(draft)) lastImport = { fields: {} };
+    const isDraftEmpty = !isDraftStarted(draft);
+    if (hasLinkChanged || isItemConfirmed || isDraftEmpty) cancelImport();
+    if (isDraftEmpty) lastImport = { fields: {} };
   });
   return store;
 }

@@ -1,4 +1,3 @@
-import Globe from 'lucide-react-native/icons/globe';
 import Search from 'lucide-react-native/icons/search';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -15,7 +14,7 @@ interface AddressFieldProps {
   onSubmit(url: string): void;
 }
 
-/** Shows the host of `url`, and the whole address while it is edited. */
+/** Shows the host of `url`. Focus empties it for a new address or search. */
 export function AddressField({ url, onSubmit }: AddressFieldProps) {
   const { t } = useTranslation('browser');
   const [editedText, setEditedText] = useState<string | null>(null);
@@ -40,12 +39,12 @@ export function AddressField({ url, onSubmit }: AddressFieldProps) {
       <TextField
         label={t('address.label')}
         isLabelHidden
-        icon={url && editedText === null ? Globe : Search}
+        icon={url && editedText === null ? undefined : Search}
         placeholder={t('address.placeholder')}
         value={editedText ?? (url ? getDisplayHost(url) : '')}
         errorMessage={isInvalid ? t('address.invalid') : undefined}
         onChangeText={changeText}
-        onFocus={() => setEditedText(editedText ?? url ?? '')}
+        onFocus={() => setEditedText(editedText ?? '')}
         onBlur={() => url && changeText(null)}
         onSubmitEditing={submitAddress}
         submitBehavior="submit"
@@ -55,7 +54,6 @@ export function AddressField({ url, onSubmit }: AddressFieldProps) {
         autoCapitalize="none"
         autoComplete="off"
         autoCorrect={false}
-        selectTextOnFocus
       />
     </Column>
   );

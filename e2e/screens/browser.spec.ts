@@ -1,7 +1,7 @@
 import { type AppDriver, test } from '../support/fixtures';
 
 async function openAddress(app: AppDriver, address: string) {
-  const addressField = app.getControl('textbox', app.t('browser:address.label'));
+  const addressField = app.getControl('searchbox', app.t('browser:address.label'));
   await addressField.click();
   await addressField.fill(address);
   await addressField.press('Enter');
@@ -32,16 +32,17 @@ test('Browser failures', async ({ app }) => {
   await openAddress(app, 'ftp://shop.example');
   await app.captureScreen('browser-invalid-address');
 
-  await openAddress(app, 'shop.example/slow');
-  await app.captureScreen('browser-loading');
-  await app.pressButton(app.t('browser:usePage'));
-  await app.captureScreen('browser-read-failed');
-
   await openAddress(app, 'shop.example/missing');
   await app.captureScreen('browser-error');
 
   await app.runDevAction('Go offline');
   await app.captureScreen('browser-offline');
+
+  await app.runDevAction('Go online');
+  await openAddress(app, 'shop.example/slow');
+  await app.captureScreen('browser-loading');
+  await app.pressButton(app.t('browser:usePage'));
+  await app.captureScreen('browser-read-failed');
 });
 
 test('Browser return', async ({ app }) => {

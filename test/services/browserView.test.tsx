@@ -106,7 +106,7 @@ describe('navigation', () => {
   test.each(['onError', 'onRenderProcessGone', 'onContentProcessDidTerminate'])(
     '%s reports a failure',
     (eventName) => {
-      getWebViewProps()[eventName]({ nativeEvent: {} });
+      getWebViewProps()[eventName]({ nativeEvent: {}, preventDefault() {} });
 
       expect(onStateChange).toHaveBeenCalledWith(expect.objectContaining({ hasFailed: true }));
     },

@@ -71,6 +71,23 @@ describe('result', () => {
     expect(app.getDraft().priceText).toBe('');
   });
 
+  test('an oversized photo is named as the cause', async () => {
+    app.services.imageDownloader.errorCode = 'too_large';
+
+    await app.importLink();
+
+    expect(app.getProgress()).toMatchObject({ errorCode: 'photo_too_large' });
+  });
+
+  test('the prompt for a missing link does not outlive the draft', async () => {
+    await app.importLink('');
+    expect(app.getProgress().status).toBe('missing_link');
+
+    app.resetDraft();
+
+    expect(app.getProgress().status).toBe('idle');
+  });
+
   test('a photo that cannot be decoded leaves the other fields', async () => {
     app.services.photoStorage.importPhoto = () => Promise.reject(new Error('decode failed'));
 
