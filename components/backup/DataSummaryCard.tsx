@@ -16,6 +16,7 @@ export function DataSummaryCard() {
   const runningChallenges = useChallengeStore((state) => state.runningChallenges);
   const finishedChallenges = useChallengeStore((state) => state.finishedChallenges);
   const challenges = [...runningChallenges, ...finishedChallenges];
+  const isEmpty = challenges.length === 0;
   const photoCount = challenges.filter(({ photoFileName }) => photoFileName !== null).length;
 
   return (
@@ -27,7 +28,9 @@ export function DataSummaryCard() {
             {t('summary.title')}
           </AppText>
         </Row>
-        {challenges.length > 0 && (
+        {isEmpty ? (
+          <AppText variant="heading">{t('summary.empty.title')}</AppText>
+        ) : (
           <>
             <StackingRow align="flex-start">
               <LabelledCount label={t('summary.running')} count={runningChallenges.length} />
@@ -37,7 +40,9 @@ export function DataSummaryCard() {
             <Divider color="accentBorder" />
           </>
         )}
-        <AppText color="textSecondary">{t('summary.message')}</AppText>
+        <AppText variant="caption">
+          {t(isEmpty ? 'summary.empty.message' : 'summary.message')}
+        </AppText>
       </Column>
     </Card>
   );

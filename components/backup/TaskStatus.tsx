@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import { Notice } from '@/components/ui/Notice';
 import type { BackupFailure, BackupState } from '@/stores/backup/backupStore';
@@ -19,7 +20,17 @@ export function TaskStatus({ state }: { state: BackupState }) {
   if (runningTask && progressRatio !== null) {
     return <TaskProgress label={t(`progress.${runningTask}`)} ratio={progressRatio} />;
   }
-  if (failure) return <Notice message={t(getFailureKey(failure))} />;
-  if (missingPhotoCount === 0) return null;
-  return <Notice message={t('missingPhotos', { count: missingPhotoCount })} />;
+  if (!failure && missingPhotoCount === 0) return null;
+
+  const message = failure
+    ? t(getFailureKey(failure))
+    : t('missingPhotos', { count: missingPhotoCount });
+  return (
+    <ScrollView alwaysBounceVertical={false} style={styles.notice}>
+      <Notice message={message} />
+    </ScrollView>
+  );
 }
+
+// At the largest text sizes, an unbounded notice would push the footer's buttons off the screen.
+const styles = StyleSheet.create({ notice: { maxHeight: 180 } });

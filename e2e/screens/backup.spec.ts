@@ -38,11 +38,15 @@ async function pickFile(app: AppDriver, page: Page, bytes: Uint8Array) {
   await (await fileChooserPromise).setFiles(file);
 }
 
-/** Stops the next task at its first yield, which is a timer with a delay of 0. */
+/** Stops the next task at its first yield, by dropping one `setTimeout(resolve, 0)`. */
 function suspendNextTask(page: Page) {
   return page.evaluate(() => {
     const startTimer = window.setTimeout;
-    window.setTimeout = (callback, delayMs) => (delayMs === 0 ? 0 : startTimer(callback, delayMs));
+    window.setTimeout = (callback, delayMs) => {
+      if (delayMs !== 0 || callback.length !== 1) return startTimer(callback, delayMs);
+      window.setTimeout = startTimer;
+      return 0;
+    };
   });
 }
 
