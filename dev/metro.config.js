@@ -1,9 +1,13 @@
 const { getDefaultConfig } = require('expo/metro-config');
+const path = require('node:path');
 const { require: requireTypeScript } = require('tsx/cjs/api');
 
 const { handleShopRequest } = requireTypeScript('./shop/shopMiddleware.ts', __filename);
 
 const config = getDefaultConfig(__dirname);
+
+// The app's source is outside this project. Unwatched, its edits would need a restart.
+config.watchFolders.push(path.resolve(__dirname, '..'));
 
 // expo-sqlite loads SQLite as a WebAssembly asset in the browser.
 config.resolver.assetExts.push('wasm');
