@@ -28,6 +28,7 @@ export interface ZipEntry {
   name: string;
   isEncrypted: boolean;
   compressionMethod: number;
+  /** Signed, as the crc-32 package returns it. */
   crc32: number;
   compressedByteCount: number;
   byteCount: number;
@@ -89,7 +90,7 @@ function parseCentralHeader(bytes: Uint8Array): { entry: ZipEntry; headerLength:
       ),
       isEncrypted: (header.getUint16(8, true) & 1) === 1,
       compressionMethod: header.getUint16(10, true),
-      crc32: header.getUint32(16, true),
+      crc32: header.getInt32(16, true),
       compressedByteCount: header.getUint32(20, true),
       byteCount: header.getUint32(24, true),
       localHeaderOffset: header.getUint32(42, true),

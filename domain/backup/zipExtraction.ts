@@ -1,7 +1,7 @@
+import { buf as calculateCrc32 } from 'crc-32';
 import { Inflate } from 'fflate';
 
 import { BackupError } from './backupError';
-import { calculateCrc32 } from './crc32';
 import { assertWithinLimit } from './format';
 import {
   DEFLATE_METHOD,

@@ -1,6 +1,6 @@
+import { buf as calculateCrc32 } from 'crc-32';
 import { Zip, type ZipInputFile } from 'fflate';
 
-import { calculateCrc32 } from './crc32';
 import { assertWithinLimit } from './format';
 import { STORE_METHOD } from './zipDirectory';
 
@@ -20,6 +20,7 @@ export function createZipWriter(appendBytes: (bytes: Uint8Array) => void) {
   return {
     writeEntry(name: string, bytes: Uint8Array): void {
       assertWithinLimit('entryByteCount', bytes.length);
+      // fflate's `ZipPassThrough` takes almost twice as long for the checksum without a JIT.
       const entry: ZipInputFile = {
         filename: name,
         compression: STORE_METHOD,
