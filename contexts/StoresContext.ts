@@ -20,6 +20,7 @@ function createStoreHook<State>(getStore: (stores: Stores) => StoreApi<State>) {
 export const useAppStore = createStoreHook((stores) => stores.app);
 export const useChallengeStore = createStoreHook((stores) => stores.challenges);
 export const useDraftStore = createStoreHook((stores) => stores.draft);
+export const useLinkImportStore = createStoreHook((stores) => stores.linkImport);
 export const usePremiumStore = createStoreHook((stores) => stores.premium);
 export const useReminderStore = createStoreHook((stores) => stores.reminders);
 export const useSettingsStore = createStoreHook((stores) => stores.settings);

@@ -3,6 +3,7 @@ import type { Services } from '@/services/services';
 import { createAppStore } from './appStore';
 import { createChallengeStore } from './challengeStore';
 import { createDraftStore } from './draftStore';
+import { createLinkImportStore } from './linkImportStore';
 import { createPremiumStore } from './premiumStore';
 import { createReminderStore } from './reminderStore';
 import { createSettingsStore } from './settingsStore';
@@ -16,9 +17,10 @@ export function createStores(services: Services) {
   const premium = createPremiumStore(services, toast);
   const reminders = createReminderStore(services, settings);
   const draft = createDraftStore(settings);
+  const linkImport = createLinkImportStore(services, { draft, settings });
   const challenges = createChallengeStore(services, { premium, toast });
   const app = createAppStore(services, { challenges, premium, settings, toast });
-  return { app, challenges, draft, premium, reminders, settings, toast };
+  return { app, challenges, draft, linkImport, premium, reminders, settings, toast };
 }
 
 /** Subscribes `stores` to the events of `services`. Returns the function that unsubscribes. */

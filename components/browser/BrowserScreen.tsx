@@ -5,8 +5,6 @@ import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useLinkImportStore } from '@/components/linkImport/LinkImportProvider';
-import { useIsOnline } from '@/components/linkImport/useIsOnline';
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { Column, Row, StackingRow } from '@/components/ui/Layout';
@@ -14,16 +12,17 @@ import { CloseButton } from '@/components/ui/NavigationButtons';
 import { Screen } from '@/components/ui/Screen';
 import { spacing } from '@/constants/theme';
 import { useServices } from '@/contexts/ServicesContext';
-import { useToastStore } from '@/contexts/StoresContext';
+import { useLinkImportStore, useToastStore } from '@/contexts/StoresContext';
 import { createStyleHook } from '@/hooks/createStyleHook';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
+import { useHardwareBack } from '@/hooks/useHardwareBack';
+import { useIsOnline } from '@/hooks/useIsOnline';
 
 import { AddressField } from './AddressField';
 import { BrowserMessage } from './BrowserMessage';
 import { LoadProgressBar } from './LoadProgressBar';
 import { StartPage } from './StartPage';
 import { useBrowser } from './useBrowser';
-import { useHardwareBack } from './useHardwareBack';
 
 export function BrowserScreen() {
   const { t } = useTranslation(['browser', 'common']);

@@ -15,14 +15,13 @@ import { Card } from '@/components/ui/Card';
 import { Row, StackingRow } from '@/components/ui/Layout';
 import { Notice } from '@/components/ui/Notice';
 import { Pill } from '@/components/ui/Pill';
-import { usePremiumStore } from '@/contexts/StoresContext';
+import { useLinkImportStore, usePremiumStore } from '@/contexts/StoresContext';
 import type { ItemForm } from '@/domain/itemForm';
+import { useIsOnline } from '@/hooks/useIsOnline';
 
 import { ImportProgressRow } from './ImportProgressRow';
 import { ImportResultNotice } from './ImportResultNotice';
-import { useLinkImportStore } from './LinkImportProvider';
 import { PasteOffer } from './PasteOffer';
-import { useIsOnline } from './useIsOnline';
 
 export function LinkImportCard(formProps: ItemFormProps) {
   const { t } = useTranslation(['linkImport', 'premium']);

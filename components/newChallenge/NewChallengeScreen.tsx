@@ -1,12 +1,12 @@
-import { router, useFocusEffect } from 'expo-router';
-import { useCallback, useEffect } from 'react';
-import { BackHandler } from 'react-native';
+import { router } from 'expo-router';
+import { useEffect } from 'react';
 
 import { DiscardSheet } from '@/components/ui/DiscardSheet';
 import { useChallengeStore, useDraftStore } from '@/contexts/StoresContext';
 import type { NewChallenge } from '@/domain/challenge';
 import { isDraftStarted } from '@/domain/challengeDraft';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
+import { useHardwareBack } from '@/hooks/useHardwareBack';
 import { useUnsavedPhotoCleanup } from '@/hooks/useUnsavedPhotoCleanup';
 import { hasNoChallenges } from '@/stores/challengeLists';
 
@@ -22,17 +22,7 @@ export function NewChallengeScreen() {
   const discardGuard = useDiscardGuard(isDraftStarted(draft));
   useUnsavedPhotoCleanup(draft.photoFileName);
   useEffect(() => () => resetDraft(), [resetDraft]);
-
-  useFocusEffect(
-    useCallback(() => {
-      if (stepIndex === 0) return;
-      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-        setStepIndex(stepIndex - 1);
-        return true;
-      });
-      return () => subscription.remove();
-    }, [setStepIndex, stepIndex]),
-  );
+  useHardwareBack(stepIndex > 0, () => setStepIndex(stepIndex - 1));
 
   async function saveChallenge(newChallenge: NewChallenge): Promise<void> {
     const challenge = await createChallenge(newChallenge);

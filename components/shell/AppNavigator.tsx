@@ -1,6 +1,5 @@
 import { Stack } from 'expo-router';
 
-import { LinkImportProvider } from '@/components/linkImport/LinkImportProvider';
 import { useAppRefresh } from '@/hooks/useAppRefresh';
 import { useReducedMotion } from '@/hooks/useReducedMotion';
 import { useReminderTap } from '@/hooks/useReminderTap';
@@ -26,19 +25,15 @@ export function AppNavigator() {
   } as const;
 
   return (
-    <LinkImportProvider>
-      <Stack
-        screenOptions={{ headerShown: false, animation: isMotionReduced ? 'fade' : 'default' }}
-      >
-        <Stack.Screen name="(tabs)" />
-        <Stack.Screen name="browser" options={modalOptions} />
-        <Stack.Screen name="challenge/new" options={modalOptions} />
-        <Stack.Screen name="challenge/[id]/check-in" options={SHEET_OPTIONS} />
-        <Stack.Screen name="challenge/[id]/edit" options={modalOptions} />
-        <Stack.Screen name="challenge/[id]/milestone/[day]" options={modalOptions} />
-        <Stack.Screen name="premium" options={modalOptions} />
-        <Stack.Screen name="share" options={{ animation: 'none' }} />
-      </Stack>
-    </LinkImportProvider>
+    <Stack screenOptions={{ headerShown: false, animation: isMotionReduced ? 'fade' : 'default' }}>
+      <Stack.Screen name="(tabs)" />
+      <Stack.Screen name="browser" options={modalOptions} />
+      <Stack.Screen name="challenge/new" options={modalOptions} />
+      <Stack.Screen name="challenge/[id]/check-in" options={SHEET_OPTIONS} />
+      <Stack.Screen name="challenge/[id]/edit" options={modalOptions} />
+      <Stack.Screen name="challenge/[id]/milestone/[day]" options={modalOptions} />
+      <Stack.Screen name="premium" options={modalOptions} />
+      <Stack.Screen name="share" options={{ animation: 'none' }} />
+    </Stack>
   );
 }

@@ -1,11 +1,9 @@
-import { createLinkImportStore } from '@/stores/linkImportStore';
-
 import { startStores } from '../support/startStores';
 import type { TestOptions } from '../support/testServices';
 
 async function startImportStore(options?: TestOptions) {
   const { services, stores } = await startStores(options);
-  const store = createLinkImportStore(services, stores);
+  const store = stores.linkImport;
   const { resetDraft, setStepIndex, updateDraft } = stores.draft.getState();
   return {
     services,
