@@ -4,7 +4,7 @@ import { Platform } from 'react-native';
 
 import type { RandomAccessFile } from '@/domain/backup/zipDirectory';
 
-import { type Clock, createClock } from './clock';
+import type { Clock } from './clock';
 
 export interface OutgoingFile {
   fileName: string;
@@ -64,7 +64,7 @@ async function openCopy(source: File, directory: Directory): Promise<PickedFile>
   };
 }
 
-export function createFileExchange(clock: Clock = createClock()): FileExchange {
+export function createFileExchange(clock: Clock): FileExchange {
   const getCurrentTimeMs = () => Date.parse(clock.getCurrentTime().timestamp);
 
   async function deleteExpiredFiles(): Promise<void> {

@@ -52,6 +52,7 @@ export interface Services {
 }
 
 export function createDeviceServices(): Services {
+  const clock = createClock();
   const logger = createLogger();
   return {
     appLifecycle: createAppLifecycle(),
@@ -59,13 +60,13 @@ export function createDeviceServices(): Services {
     BrowserView,
     cacheStorage: createCacheStorage(),
     clipboard: createClipboard(),
-    clock: createClock(),
+    clock,
     createUuid: randomUUID,
     database: createDatabase(() => openDatabaseAsync(DATABASE_FILE_NAME)),
     deviceInfo: createDeviceInfo(),
     entitlementStorage: createEntitlementStorage(),
     externalLinks: createExternalLinks(),
-    fileExchange: createFileExchange(),
+    fileExchange: createFileExchange(clock),
     haptics: createHaptics(logger),
     imageDownloader: createImageDownloader(),
     incomingShare: createIncomingShare(),

@@ -36,7 +36,7 @@ interface Dependencies {
 }
 
 export function createAppStore(services: Services, stores: Dependencies) {
-  const { cacheStorage, database, deviceInfo, logger, photoStorage } = services;
+  const { cacheStorage, database, deviceInfo, fileExchange, logger, photoStorage } = services;
   const { refreshChallenges } = stores.challenges.getState();
   const { checkEntitlement, loadCachedEntitlement } = stores.premium.getState();
   const { loadSettings } = stores.settings.getState();
@@ -64,6 +64,7 @@ export function createAppStore(services: Services, stores: Dependencies) {
         if (get().loadStatus !== 'loaded') return;
         void checkEntitlement();
         void deleteUnreferencedPhotos(services);
+        fileExchange.deleteExpiredFiles().catch(logger.logError);
       },
 
       async refreshApp() {
