@@ -26,6 +26,7 @@ export const CREATE_TABLES = `
   ) STRICT;
 
   CREATE INDEX challenges_by_status ON challenges (status, currency, priceMinorUnits);
+  CREATE INDEX challenges_by_decision ON challenges (decidedAt);
   CREATE UNIQUE INDEX challenges_by_photo ON challenges (photoFileName)
     WHERE photoFileName IS NOT NULL;
 
@@ -39,6 +40,8 @@ export const CREATE_TABLES = `
     UNIQUE (challengeId, dayIndex),
     UNIQUE (date, challengeId)
   ) STRICT;
+
+  CREATE INDEX check_ins_by_day ON check_ins (dayIndex, challengeId, desire);
 
   CREATE TABLE milestone_views (
     challengeId TEXT NOT NULL REFERENCES challenges (id) ON DELETE CASCADE,
