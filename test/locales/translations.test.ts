@@ -3,13 +3,7 @@ import { en } from '@/locales/en';
 import { fr } from '@/locales/fr';
 import { i18n } from '@/locales/i18n';
 
-function flattenTexts(texts, keyPrefix = '') {
-  return Object.entries(texts).flatMap(([key, value]) =>
-    typeof value === 'string'
-      ? [[keyPrefix + key, value]]
-      : flattenTexts(value, `${keyPrefix}${key}.`),
-  );
-}
+import { flattenTexts } from '../support/flattenTexts';
 
 function getPlaceholdersByKey(texts) {
   return Object.fromEntries(
