@@ -60,3 +60,13 @@ export function generateHistory(
     notesByDay: { 2: 'Looked at the page again.', 16: 'Forgot about it until the reminder.' },
   }));
 }
+
+/** Generates five years of use. One challenge in 50, and at least two, are still running. */
+export function generateHeavyUse(challengeCount: number, seed: number): SampleChallenge[] {
+  const runningCount = Math.max(Math.round(challengeCount / 50), 2);
+  const runningChallenges = Array.from({ length: runningCount }, (_, index) => {
+    const startedDaysAgo = CHALLENGE_DAY_COUNT - 1 - (index % CHALLENGE_DAY_COUNT);
+    return { startedDaysAgo, desires: Array<number>(startedDaysAgo).fill(5) };
+  });
+  return [...runningChallenges, ...generateHistory(challengeCount - runningCount, 5 * 365, seed)];
+}

@@ -6,7 +6,7 @@ import {
 } from '@/domain/challenge';
 import { CURRENCIES } from '@/domain/currency';
 
-import { generateHistory } from './generateHistory';
+import { generateHeavyUse, generateHistory } from './generateHistory';
 import type { SampleChallenge } from './sampleChallenge';
 
 const FALLING_DESIRES = [
@@ -88,6 +88,7 @@ export const SAMPLE_SETS = {
     ...generateHistory(24, 335, 20270109),
   ],
   'Five years of history': [DAY_12_HEADPHONES, ...generateHistory(200, 1795, 20270109)],
+  '2,000 challenges': generateHeavyUse(2000, 20270109),
   'Longest values': [
     LONGEST_VALUES,
     ...CURRENCIES.map((currency) => ({ ...LONGEST_VALUES, currency, outcome: 'skipped' as const })),
