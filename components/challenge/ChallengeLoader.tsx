@@ -1,5 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
-import { type ComponentType, useCallback } from 'react';
+import { type ComponentType, useCallback, useMemo } from 'react';
 
 import { ErrorScreen } from '@/components/ui/ErrorScreen';
 import { LoadingScreen } from '@/components/ui/LoadingScreen';
@@ -28,7 +28,13 @@ export function ChallengeLoader({
   const query = useQuery(useCallback(() => findChallenge(id), [findChallenge, id]));
 
   const challenge = runningChallenge ?? (query.status === 'loaded' ? query.data : null);
-  if (challenge) return <ChallengeScreen key={challenge.id} challenge={challenge} />;
+  // Each commit and focus change reloads the query, which must not re-render an unchanged screen.
+  const content = useMemo(
+    () => challenge && <ChallengeScreen key={challenge.id} challenge={challenge} />,
+    [ChallengeScreen, challenge],
+  );
+
+  if (content) return content;
   if (query.status === 'failed') {
     return <ErrorScreen cause="read_failed" onRetry={query.retryQuery} hasBackButton />;
   }
