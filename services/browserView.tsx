@@ -79,6 +79,7 @@ export function BrowserView({ ref, initialUrl, onStateChange }: BrowserViewProps
       source={{ uri: sourceUrl }}
       incognito
       thirdPartyCookiesEnabled={false}
+      // Android ignores this prop; the patch in patches/ denies the camera there.
       mediaCapturePermissionGrantType="deny"
       allowsBackForwardNavigationGestures
       allowsInlineMediaPlayback
