@@ -55,6 +55,7 @@ export function EditItemScreen({ challenge }: ChallengeProps) {
           {saveAction.hasFailed && <SaveErrorNotice />}
           <Button
             label={t('common:actions.save')}
+            isDisabled={formProps.photoImport.isPending}
             isBusy={saveAction.isPending}
             onPress={saveAction.runAction}
           />

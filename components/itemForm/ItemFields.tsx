@@ -16,6 +16,7 @@ export function ItemFields({
   errors,
   titleInputRef,
   priceInputRef,
+  photoImport,
   onChange,
 }: ItemFormProps) {
   const { t } = useTranslation('itemForm');
@@ -57,7 +58,8 @@ export function ItemFields({
       />
       <PhotoField
         fileName={form.photoFileName}
-        onChange={(photoFileName) => onChange({ photoFileName })}
+        photoImport={photoImport}
+        onRemove={() => onChange({ photoFileName: null })}
       />
     </>
   );

@@ -1,7 +1,7 @@
 import Camera from 'lucide-react-native/icons/camera';
 import ImagePlus from 'lucide-react-native/icons/image-plus';
 import Images from 'lucide-react-native/icons/images';
-import { useState } from 'react';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 
@@ -16,34 +16,40 @@ import { Touchable } from '@/components/ui/Touchable';
 import { radii, spacing } from '@/constants/theme';
 import { useServices } from '@/contexts/ServicesContext';
 import { createStyleHook } from '@/hooks/createStyleHook';
-import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useColors } from '@/hooks/useColors';
 import { useSheetState } from '@/hooks/useSheetState';
 import type { PhotoSource } from '@/services/photoPicker';
 
+import type { PhotoImport } from './usePhotoImport';
+
 interface PhotoFieldProps {
   fileName: string | null;
-  onChange(fileName: string | null): void;
+  photoImport: PhotoImport;
+  onRemove(): void;
 }
 
-export function PhotoField({ fileName, onChange }: PhotoFieldProps) {
+export function PhotoField({ fileName, photoImport, onRemove }: PhotoFieldProps) {
   const { t } = useTranslation(['itemForm', 'common']);
   const styles = useStyles();
   const colors = useColors();
-  const { externalLinks, photoPicker, photoStorage } = useServices();
+  const { externalLinks } = useServices();
   const { openSheet, closeSheet, sheetProps } = useSheetState();
-  const [isCameraDenied, setIsCameraDenied] = useState(false);
+  const selectedSourceRef = useRef<PhotoSource>(null);
 
-  const pickAction = useAsyncAction(async (source: PhotoSource) => {
-    // The sheet closes after the picker, because iOS cannot present during a dismissal.
-    const result = await photoPicker.pickPhoto(source).finally(closeSheet);
-    setIsCameraDenied(result.status === 'permission_denied');
-    if (result.status === 'picked') onChange(await photoStorage.importPhoto(result.temporaryUri));
-  });
+  function selectSource(source: PhotoSource): void {
+    selectedSourceRef.current = source;
+    closeSheet();
+  }
+
+  // The picker opens after the sheet has closed, because both are native modals on iOS.
+  function openSelectedPicker(): void {
+    if (selectedSourceRef.current) void photoImport.runAction(selectedSourceRef.current);
+    selectedSourceRef.current = null;
+  }
 
   function removePhoto(): void {
     closeSheet();
-    onChange(null);
+    onRemove();
   }
 
   const label = t(fileName ? 'photo.change' : 'photo.add');
@@ -51,16 +57,16 @@ export function PhotoField({ fileName, onChange }: PhotoFieldProps) {
     <>
       <Touchable
         label={label}
-        aria-busy={pickAction.isPending}
+        aria-busy={photoImport.isPending}
         onPress={openSheet}
         style={[styles.field, fileName ? styles.filled : styles.empty]}
       >
         {fileName ? <ItemPhoto fileName={fileName} size={64} /> : <Icon icon={ImagePlus} />}
         <AppText color="textSecondary">{label}</AppText>
-        {pickAction.isPending && <ActivityIndicator aria-hidden color={colors.accent} />}
+        {photoImport.isPending && <ActivityIndicator aria-hidden color={colors.accent} />}
       </Touchable>
-      {pickAction.hasFailed && <Notice message={t('photo.failed')} />}
-      {isCameraDenied && (
+      {photoImport.hasFailed && <Notice message={t('photo.failed')} />}
+      {photoImport.isCameraDenied && (
         <Notice
           message={t('photo.cameraDenied')}
           link={{
@@ -69,19 +75,19 @@ export function PhotoField({ fileName, onChange }: PhotoFieldProps) {
           }}
         />
       )}
-      <Sheet {...sheetProps} title={t('photo.title')}>
+      <Sheet {...sheetProps} title={t('photo.title')} onClosed={openSelectedPicker}>
         <Column gap="sm">
           <Button
             label={t('photo.library')}
             icon={Images}
             variant="secondary"
-            onPress={() => pickAction.runAction('library')}
+            onPress={() => selectSource('library')}
           />
           <Button
             label={t('photo.camera')}
             icon={Camera}
             variant="secondary"
-            onPress={() => pickAction.runAction('camera')}
+            onPress={() => selectSource('camera')}
           />
           {fileName !== null && (
             <Button label={t('photo.remove')} variant="text" onPress={removePhoto} />

@@ -5,6 +5,8 @@ import { useSettingsStore } from '@/contexts/StoresContext';
 import type { Item } from '@/domain/challenge';
 import { type ItemForm, type ItemFormErrors, parseItemForm } from '@/domain/itemForm';
 
+import { type PhotoImport, usePhotoImport } from './usePhotoImport';
+
 export interface ItemFormProps {
   form: ItemForm;
   /** Empty until the first call of `validateItem`. */
@@ -12,6 +14,8 @@ export interface ItemFormProps {
   titleInputRef: RefObject<TextInput | null>;
   priceInputRef: RefObject<TextInput | null>;
   linkInputRef: RefObject<TextInput | null>;
+  /** The form must not be submitted while it is pending. */
+  photoImport: PhotoImport;
   onChange(changes: Partial<ItemForm>): void;
 }
 
@@ -21,6 +25,7 @@ export function useItemForm(form: ItemForm, onChange: ItemFormProps['onChange'])
   const titleInputRef = useRef<TextInput>(null);
   const priceInputRef = useRef<TextInput>(null);
   const linkInputRef = useRef<TextInput>(null);
+  const photoImport = usePhotoImport((photoFileName) => onChange({ photoFileName }));
   const { item, errors } = parseItemForm(form, language);
 
   /** Returns null if a field is invalid. That field takes focus, which scrolls it into view. */
@@ -38,6 +43,7 @@ export function useItemForm(form: ItemForm, onChange: ItemFormProps['onChange'])
     titleInputRef,
     priceInputRef,
     linkInputRef,
+    photoImport,
     onChange,
   };
   return { formProps, validateItem };

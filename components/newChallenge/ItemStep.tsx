@@ -20,7 +20,13 @@ export function ItemStep({ onComplete }: { onComplete(): void }) {
   return (
     <StepScreen
       title={t('item.title')}
-      footer={<Button label={t('continue')} onPress={submitStep} />}
+      footer={
+        <Button
+          label={t('continue')}
+          isDisabled={formProps.photoImport.isPending}
+          onPress={submitStep}
+        />
+      }
     >
       <LinkImportCard {...formProps} />
       <ItemFields {...formProps} />

@@ -155,9 +155,31 @@ describe('the photo', () => {
   test('a discarded draft leaves no file', async () => {
     const { photoStorage } = await openNewChallenge();
     await addPhoto();
+    expect(await photoStorage.listPhotos()).toHaveLength(1);
 
     await pressButton('Close');
     await pressButton('Discard');
+
+    expect(await photoStorage.listPhotos()).toEqual([]);
+  });
+
+  test('Continue is disabled while it is being added', async () => {
+    const { photoPicker } = await openNewChallenge();
+    photoPicker.pickPhoto.mockReturnValue(new Promise(() => {}));
+
+    await addPhoto();
+
+    expect(getControl('button', 'Continue')).toBeDisabled();
+  });
+
+  test('one that is ready after the form has closed leaves no file', async () => {
+    const { photoPicker, photoStorage } = await openNewChallenge();
+    let resolvePick;
+    photoPicker.pickPhoto.mockReturnValue(new Promise((resolve) => (resolvePick = resolve)));
+    await addPhoto();
+    await pressButton('Close');
+
+    await dispatchEvent(() => resolvePick({ status: 'picked', temporaryUri: 'file:///late' }));
 
     expect(await photoStorage.listPhotos()).toEqual([]);
   });
