@@ -29,7 +29,7 @@ function ensurePhotoDirectory(): Directory {
 }
 
 function allocatePhotoFile(): File {
-  return new File(ensurePhotoDirectory(), `${randomUUID()}.jpg`);
+  return new File(ensurePhotoDirectory(), `${randomUUID()}.webp`);
 }
 
 function deleteFile(file: File): void {

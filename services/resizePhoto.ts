@@ -1,9 +1,12 @@
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 
 const MAX_PHOTO_WIDTH = 800;
-const JPEG_QUALITY = 0.8;
+const WEBP_QUALITY = 0.8;
 
-/** Writes a temporary JPEG at most 800 px wide and returns its URI. Re-encoding drops EXIF data. */
+/**
+ * Writes a temporary image at most 800 px wide and returns its URI. Re-encoding drops EXIF data.
+ * WebP keeps a transparent background, which JPEG would turn black on Android.
+ */
 export async function resizePhoto(sourceUri: string): Promise<string> {
   const context = ImageManipulator.manipulate(sourceUri);
   try {
@@ -12,8 +15,8 @@ export async function resizePhoto(sourceUri: string): Promise<string> {
     const width = Math.min(sourceImage.width, MAX_PHOTO_WIDTH);
     const resizedImage = await context.resize({ width }).renderAsync();
     const { uri } = await resizedImage.saveAsync({
-      format: SaveFormat.JPEG,
-      compress: JPEG_QUALITY,
+      format: SaveFormat.WEBP,
+      compress: WEBP_QUALITY,
     });
     sourceImage.release();
     resizedImage.release();

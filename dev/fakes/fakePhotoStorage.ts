@@ -10,7 +10,7 @@ export function createFakePhotoStorage(createUuid: () => string): FakePhotoStora
   const files = new Map<string, Uint8Array>();
 
   async function writePhoto(bytes: Uint8Array): Promise<string> {
-    const fileName = `${createUuid()}.jpg`;
+    const fileName = `${createUuid()}.webp`;
     files.set(fileName, bytes);
     return fileName;
   }

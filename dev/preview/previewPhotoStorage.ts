@@ -3,7 +3,7 @@ import { resizePhoto } from '@/services/resizePhoto';
 import { randomUUID } from 'expo-crypto';
 import { strFromU8, strToU8 } from 'fflate';
 
-const FILE_EXTENSION = '.jpg';
+const FILE_EXTENSION = '.webp';
 
 /** Keeps photos as Base64 in `localStorage`, since expo-file-system has no browser support. */
 export function createPreviewPhotoStorage(): PhotoStorage {
@@ -24,7 +24,7 @@ export function createPreviewPhotoStorage(): PhotoStorage {
       if (base64 === null) throw new Error(`photo ${fileName} does not exist`);
       return strToU8(atob(base64), true);
     },
-    getPhotoUri: (fileName) => `data:image/jpeg;base64,${localStorage.getItem(fileName)}`,
+    getPhotoUri: (fileName) => `data:image/webp;base64,${localStorage.getItem(fileName)}`,
     listPhotos: async () => Object.keys(localStorage).filter((key) => key.endsWith(FILE_EXTENSION)),
     deletePhoto: async (fileName) => localStorage.removeItem(fileName),
   };

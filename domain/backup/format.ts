@@ -31,5 +31,5 @@ export function getChallengeEntryName(challengeId: string): string {
 }
 
 export function getPhotoEntryName(challengeId: string): string {
-  return `photos/${challengeId}.jpg`;
+  return `photos/${challengeId}.webp`;
 }

@@ -7,7 +7,7 @@ import { STORE_METHOD } from './zipDirectory';
 // fflate defaults to the device's clock, and fails if that is outside the years 1980 to 2099.
 const ENTRY_MODIFICATION_TIME = '2027-01-01T12:00:00';
 
-/** Passes each entry to `appendBytes` uncompressed, since most of the content is JPEG data. */
+/** Passes each entry to `appendBytes` uncompressed, since most of the content is WebP data. */
 export function createZipWriter(appendBytes: (bytes: Uint8Array) => void) {
   let totalByteCount = 0;
   const zip = new Zip((error, chunk) => {

@@ -23,6 +23,6 @@ test('buying Premium from Import, then saving an imported item with its photo', 
 
   await app.waitForText('Studio wireless headphones');
   await app.waitForText('€129.00');
-  const photo = page.locator('img[src^="data:image/jpeg"]:visible');
+  const photo = page.locator('img[src^="data:image/webp"]:visible');
   await expect(photo).toHaveJSProperty('naturalWidth', 800);
 });

@@ -85,7 +85,7 @@ test('Backup on a new phone', async ({ app, page, locale }) => {
 
   await page.evaluate(() => {
     for (const key of Object.keys(localStorage)) {
-      if (key.endsWith('.jpg')) localStorage.removeItem(key);
+      if (key.endsWith('.webp')) localStorage.removeItem(key);
     }
   });
   await app.pressButton(t('backup:actions.save.label'));

@@ -9,7 +9,7 @@ test.each([
   ['challenges', 'priceMinorUnits', 1.5],
   ['challenges', 'priceMinorUnits', 1_000_000_001],
   ['challenges', 'currency', 'JPY'],
-  ['challenges', 'photoFileName', '../photo.jpg'],
+  ['challenges', 'photoFileName', '../photo.webp'],
   ['challenges', 'sourceUrl', 'javascript:alert(1)'],
   ['challenges', 'reason', 'a'.repeat(501)],
   ['challenges', 'confidence', 6],

@@ -47,7 +47,7 @@ describe('launch errors', () => {
 
 test('a render error shows the error boundary, whose retry recovers', async () => {
   const consoleError = jest.spyOn(console, 'error').mockImplementation();
-  const services = await createTestServices({ challenges: [{ photoFileName: 'a.jpg' }] });
+  const services = await createTestServices({ challenges: [{ photoFileName: 'a.webp' }] });
   const getPhotoUri = jest.spyOn(services.photoStorage, 'getPhotoUri').mockImplementation(() => {
     throw new Error('injected failure');
   });

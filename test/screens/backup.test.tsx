@@ -20,7 +20,7 @@ test('the screen says that cloud backups omit the data and that files are not en
 });
 
 test('saving reports a photo that is missing from storage', async () => {
-  await renderApp({ url: '/backup', challenges: [{ photoFileName: 'missing.jpg' }] });
+  await renderApp({ url: '/backup', challenges: [{ photoFileName: 'missing.webp' }] });
 
   await pressButton('Save a backup file');
 

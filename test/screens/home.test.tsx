@@ -51,9 +51,9 @@ test('only the first rows of a long history are mounted', async () => {
 test("saving a check-in renders no other challenge's card", async () => {
   const { photoStorage } = await renderApp({
     challenges: [
-      { photoFileName: 'due.jpg' },
-      { photoFileName: 'answered.jpg', desires: [5] },
-      { photoFileName: 'finished.jpg', ...SKIPPED },
+      { photoFileName: 'due.webp' },
+      { photoFileName: 'answered.webp', desires: [5] },
+      { photoFileName: 'finished.webp', ...SKIPPED },
     ],
   });
   await pressButton('Check in');
@@ -62,5 +62,5 @@ test("saving a check-in renders no other challenge's card", async () => {
 
   await pressButton('Save');
 
-  expect(new Set(getPhotoUri.mock.calls.flat())).toEqual(new Set(['due.jpg']));
+  expect(new Set(getPhotoUri.mock.calls.flat())).toEqual(new Set(['due.webp']));
 });

@@ -40,13 +40,13 @@ jest.mock('expo-file-system', () => {
 });
 
 jest.mock('expo-image-manipulator', () => ({
-  SaveFormat: { JPEG: 'jpeg' },
+  SaveFormat: { WEBP: 'webp' },
   ImageManipulator: {
     manipulate(sourceUri) {
       let width = mockFiles.get(sourceUri);
       async function saveAsync() {
-        mockFiles.set('cache/resized.jpg', width);
-        return { uri: 'cache/resized.jpg' };
+        mockFiles.set('cache/resized.webp', width);
+        return { uri: 'cache/resized.webp' };
       }
       return {
         resize(size) {
@@ -73,8 +73,8 @@ test.each([
 ])('importing a photo %i px wide leaves one file, %i px wide', async (width, expectedWidth) => {
   mockFiles.set('cache/picked.jpg', width);
 
-  expect(await photoStorage.importPhoto('cache/picked.jpg')).toBe('uuid.jpg');
-  expect([...mockFiles]).toEqual([['documents/photos/uuid.jpg', expectedWidth]]);
+  expect(await photoStorage.importPhoto('cache/picked.jpg')).toBe('uuid.webp');
+  expect([...mockFiles]).toEqual([['documents/photos/uuid.webp', expectedWidth]]);
 });
 
 test('an undecodable photo rejects and leaves no file', async () => {
@@ -93,9 +93,9 @@ test('written bytes read back unchanged', async () => {
 test('photos are listed by file name', async () => {
   await photoStorage.writePhoto(Uint8Array.of(1));
 
-  expect(await photoStorage.listPhotos()).toEqual(['uuid.jpg']);
+  expect(await photoStorage.listPhotos()).toEqual(['uuid.webp']);
 });
 
 test('deleting a missing photo resolves', async () => {
-  await expect(photoStorage.deletePhoto('missing.jpg')).resolves.toBeUndefined();
+  await expect(photoStorage.deletePhoto('missing.webp')).resolves.toBeUndefined();
 });

@@ -14,8 +14,8 @@ async function startChallengeStore(challenges) {
 }
 
 async function startWithPhoto() {
-  const context = await startChallengeStore([{ photoFileName: 'stored.jpg' }]);
-  context.photoStorage.files.set('stored.jpg', new Uint8Array(1));
+  const context = await startChallengeStore([{ photoFileName: 'stored.webp' }]);
+  context.photoStorage.files.set('stored.webp', new Uint8Array(1));
   return { ...context, challenge: context.runningChallenges[0] };
 }
 
@@ -124,17 +124,17 @@ test('editing the title keeps the photo', async () => {
 
   await updateItem(challenge, { ...challenge, title: 'Earbuds' });
 
-  expect(await photoStorage.listPhotos()).toEqual(['stored.jpg']);
+  expect(await photoStorage.listPhotos()).toEqual(['stored.webp']);
 });
 
 test('launch deletes only the photos that no challenge uses', async () => {
-  const services = await createTestServices({ challenges: [{ photoFileName: 'used.jpg' }] });
-  services.photoStorage.files.set('used.jpg', new Uint8Array(1));
-  services.photoStorage.files.set('unused.jpg', new Uint8Array(1));
+  const services = await createTestServices({ challenges: [{ photoFileName: 'used.webp' }] });
+  services.photoStorage.files.set('used.webp', new Uint8Array(1));
+  services.photoStorage.files.set('unused.webp', new Uint8Array(1));
 
   await launchStores(services);
 
-  expect(await services.photoStorage.listPhotos()).toEqual(['used.jpg']);
+  expect(await services.photoStorage.listPhotos()).toEqual(['used.webp']);
 });
 
 test('launch stores the day index and the awaiting_decision status', async () => {

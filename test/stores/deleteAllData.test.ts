@@ -37,8 +37,8 @@ test('a stored title is in neither the database file nor its write-ahead log', a
 });
 
 test('photos are deleted', async () => {
-  const { services, stores } = await startStores({ challenges: [{ photoFileName: 'a.jpg' }] });
-  services.photoStorage.files.set('a.jpg', new Uint8Array(1));
+  const { services, stores } = await startStores({ challenges: [{ photoFileName: 'a.webp' }] });
+  services.photoStorage.files.set('a.webp', new Uint8Array(1));
 
   await stores.app.getState().deleteAllData();
 
@@ -46,8 +46,8 @@ test('photos are deleted', async () => {
 });
 
 test('it rejects if a photo cannot be deleted', async () => {
-  const { services, stores } = await startStores({ challenges: [{ photoFileName: 'a.jpg' }] });
-  services.photoStorage.files.set('a.jpg', new Uint8Array(1));
+  const { services, stores } = await startStores({ challenges: [{ photoFileName: 'a.webp' }] });
+  services.photoStorage.files.set('a.webp', new Uint8Array(1));
   jest.spyOn(services.photoStorage, 'deletePhoto').mockRejectedValue(new Error('injected failure'));
 
   await expect(stores.app.getState().deleteAllData()).rejects.toThrow('injected failure');

@@ -105,7 +105,7 @@ describe('request', () => {
     expect(app.services.pageFetcher.requests).toMatchObject([{ acceptLanguage: 'fr' }]);
   });
 
-  test.each(['javascript:void(0)', 'file:///photo.jpg', 'ftp://shop.example/complete', 'a lamp'])(
+  test.each(['javascript:void(0)', 'file:///photo.webp', 'ftp://shop.example/complete', 'a lamp'])(
     '%j gives an error and no request',
     async (linkText) => {
       await app.importLink(linkText);
@@ -117,7 +117,7 @@ describe('request', () => {
 });
 
 describe('late reply', () => {
-  test.each([{ title: 'Typed' }, { priceText: '5' }, { photoFileName: 'picked.jpg' }])(
+  test.each([{ title: 'Typed' }, { priceText: '5' }, { photoFileName: 'picked.webp' }])(
     'it keeps the edit %j',
     async (changes) => {
       await interruptImport('pageFetcher', () => app.updateDraft(changes));
@@ -153,7 +153,7 @@ describe('late reply', () => {
   test.each([
     ['a cancellation', () => app.cancelImport()],
     ['a reset', () => app.resetDraft()],
-    ['picking another photo', () => app.updateDraft({ photoFileName: 'picked.jpg' })],
+    ['picking another photo', () => app.updateDraft({ photoFileName: 'picked.webp' })],
   ])('its photo leaves no file after %s', async (_, interruption) => {
     await interruptImport('imageDownloader', interruption);
 

@@ -5,7 +5,7 @@ type Context = Awaited<ReturnType<typeof startBackupStore>>;
 type FaultInjector = (services: Context['services'], shouldFail: () => boolean) => void;
 
 async function startWithPhotos(title: string, language: 'en' | 'fr') {
-  const fileNames = [`${title}-1.jpg`, `${title}-2.jpg`];
+  const fileNames = [`${title}-1.webp`, `${title}-2.webp`];
   const context = await startBackupStore({
     settings: { language },
     challenges: fileNames.map((photoFileName) => ({

@@ -7,9 +7,9 @@ const PHOTO = new Uint8Array(5000).fill(7);
 
 async function startWithTwoPhotos() {
   const context = await startBackupStore({
-    challenges: [{ photoFileName: 'first.jpg' }, { photoFileName: 'second.jpg' }],
+    challenges: [{ photoFileName: 'first.webp' }, { photoFileName: 'second.webp' }],
   });
-  context.services.photoStorage.files.set('first.jpg', PHOTO).set('second.jpg', PHOTO);
+  context.services.photoStorage.files.set('first.webp', PHOTO).set('second.webp', PHOTO);
   return context;
 }
 
@@ -36,7 +36,7 @@ test('the file holds neither the premium flag nor the purchase token', async () 
 
 test('a challenge whose photo file is missing is saved without a photo', async () => {
   const { services, saveBytes, restoreBytes, readAllData } = await startWithTwoPhotos();
-  services.photoStorage.files.delete('first.jpg');
+  services.photoStorage.files.delete('first.webp');
 
   await restoreBytes(await saveBytes());
 
