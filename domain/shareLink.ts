@@ -20,7 +20,9 @@ export function rewriteShareUrl(url: string): string {
 
   const query = NEW_CHALLENGE_URL.exec(url)?.[1];
   if (query === undefined) return url;
-  // `text` is the only parameter, so an unencoded `&` is part of it.
-  const text = new URLSearchParams(query.replaceAll('&', '%26')).get('text') ?? '';
+  // `text` is the only parameter, so `&` is part of it. In an unencoded link, so is `+`.
+  const literalCharacters = query.includes('://') ? /[&+]/g : /&/g;
+  const escapedQuery = query.replace(literalCharacters, encodeURIComponent);
+  const text = new URLSearchParams(escapedQuery).get('text') ?? '';
   return `/share?text=${encodeTextParameter(text)}`;
 }

@@ -5,6 +5,8 @@ import { useReducedMotion } from '@/hooks/useReducedMotion';
 import { useReminderTap } from '@/hooks/useReminderTap';
 import { useToastLifecycle } from '@/hooks/useToastLifecycle';
 
+import { KeyboardAvoider } from './KeyboardAvoider';
+
 // The route draws its own backdrop and panel.
 const SHEET_OPTIONS = {
   presentation: 'transparentModal',
@@ -25,7 +27,10 @@ export function AppNavigator() {
   } as const;
 
   return (
-    <Stack screenOptions={{ headerShown: false, animation: isMotionReduced ? 'fade' : 'default' }}>
+    <Stack
+      screenLayout={({ children }) => <KeyboardAvoider>{children}</KeyboardAvoider>}
+      screenOptions={{ headerShown: false, animation: isMotionReduced ? 'fade' : 'default' }}
+    >
       <Stack.Screen name="(tabs)" />
       <Stack.Screen name="browser" options={modalOptions} />
       <Stack.Screen name="challenge/new" options={modalOptions} />

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { spacing } from '@/constants/theme';
@@ -19,7 +19,7 @@ interface ScreenProps {
   isScrollable?: boolean;
 }
 
-/** The frame of every screen: safe areas, keyboard avoidance, scrolling and the toast. */
+/** The frame of every screen: safe areas, scrolling and the toast. */
 export function Screen({
   children,
   header,
@@ -32,12 +32,7 @@ export function Screen({
   const contentBottomPadding = footer ? spacing.md : insets.bottom + spacing.xl;
 
   return (
-    <KeyboardAvoidingView
-      behavior="padding"
-      // The keyboard covers the bottom inset, which the footer already adds.
-      keyboardVerticalOffset={-insets.bottom}
-      style={[styles.flexible, { paddingTop: insets.top, backgroundColor: colors.background }]}
-    >
+    <View style={[styles.flexible, { paddingTop: insets.top, backgroundColor: colors.background }]}>
       {header && <Row style={styles.header}>{header}</Row>}
       <View style={styles.flexible}>
         {isScrollable ? (
@@ -60,7 +55,7 @@ export function Screen({
           {footer}
         </Column>
       )}
-    </KeyboardAvoidingView>
+    </View>
   );
 }
 

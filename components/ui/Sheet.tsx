@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { Keyboard, Modal, Platform } from 'react-native';
 
@@ -22,6 +23,12 @@ export function Sheet({ title, onClosed, ...panelProps }: SheetProps) {
   useEffect(() => {
     if (isOpen) Keyboard.dismiss();
   }, [isOpen]);
+
+  // A reminder tap or a share can open another screen while the sheet is open.
+  const isFocused = useIsFocused();
+  useEffect(() => {
+    if (isOpen && !isFocused) onRequestClose();
+  }, [isFocused, isOpen, onRequestClose]);
 
   function hideModal(): void {
     setIsVisible(false);

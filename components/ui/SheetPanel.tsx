@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import {
   Animated,
-  KeyboardAvoidingView,
   Pressable,
   ScrollView,
   StyleSheet,
@@ -57,9 +56,7 @@ export function SheetPanel(props: SheetPanelProps) {
   };
 
   return (
-    <KeyboardAvoidingView
-      behavior="padding"
-      keyboardVerticalOffset={-insets.bottom}
+    <View
       onAccessibilityEscape={onRequestClose}
       style={[styles.container, { paddingTop: insets.top + spacing.sm }, !isOpen && styles.inert]}
     >
@@ -87,7 +84,7 @@ export function SheetPanel(props: SheetPanelProps) {
         )}
       </Animated.View>
       <PrivacyCover />
-    </KeyboardAvoidingView>
+    </View>
   );
 }
 

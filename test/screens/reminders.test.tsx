@@ -38,6 +38,15 @@ describe('tapping a reminder', () => {
     expect(screen).toHavePathname('/');
   });
 
+  test('it closes a sheet that was left open', async () => {
+    const { notifier } = await renderApp({ challenges: [{}], url: '/settings' });
+    await pressButton('Delete all data');
+
+    await dispatchEvent(notifier.tapReminder);
+
+    expect(screen.queryByText('Delete everything', { includeHiddenElements: true })).toBeNull();
+  });
+
   test('with nothing due, it opens Home', async () => {
     await launchByTap([ANSWERED]);
 

@@ -40,9 +40,9 @@ describe('a deep link', () => {
   test('an unencoded link keeps its query', async () => {
     await renderApp();
 
-    await openUrl('unbought://challenge/new?text=https://Shop.Example/p?a=1&b=2');
+    await openUrl('unbought://challenge/new?text=https://Shop.Example/p?a=1&b=2+3');
 
-    expect(screen.getByLabelText('Link')).toHaveDisplayValue('https://shop.example/p?a=1&b=2');
+    expect(screen.getByLabelText('Link')).toHaveDisplayValue('https://shop.example/p?a=1&b=2+3');
   });
 
   test('it saves nothing', async () => {
@@ -78,6 +78,17 @@ describe('the share sheet', () => {
 
     expectSharedItemInForm();
   });
+});
+
+test('a share replaces an open check-in', async () => {
+  await renderApp({ challenges: [{}] });
+  await pressButton('Check in');
+
+  await openUrl(`unbought://${DEEP_LINK_PATH}`);
+  await pressButton('Close');
+  await pressButton('Discard');
+
+  expect(screen).toHavePathname('/');
 });
 
 describe('with a started draft', () => {
