@@ -28,6 +28,7 @@ export interface Notifier {
     options: ReminderOptions,
   ): Promise<void>;
   cancelAllReminders(): Promise<void>;
+  dismissDeliveredReminders(): Promise<void>;
   /**
    * Calls `listener` once per tapped reminder, including the one that launched the app. Returns
    * the function that removes it.
@@ -114,6 +115,8 @@ export function createNotifier(): Notifier {
     },
 
     cancelAllReminders: () => Notifications.cancelAllScheduledNotificationsAsync(),
+
+    dismissDeliveredReminders: () => Notifications.dismissAllNotificationsAsync(),
 
     addTapListener(listener) {
       // The launching tap can arrive both as the last response and as an event.

@@ -36,6 +36,8 @@ export function createReminderStore(services: Services, settings: StoreApi<Setti
       try {
         set({ permission: await notifier.getPermission() });
         await rebuildReminders(services, 'all_dates');
+        // The app is open, so a delivered reminder is redundant and its count soon wrong.
+        await notifier.dismissDeliveredReminders();
         set({ hasSchedulingFailed: false });
       } catch (error) {
         logger.logError(error);

@@ -19,6 +19,7 @@ export interface FakeNotifier extends Notifier {
   promptResult: NotificationPermission;
   promptCount: number;
   pendingReminders: RecordedReminder[];
+  deliveredCount: number;
   shouldFailScheduling: boolean;
   /** Set it before launch to simulate a tap while the app is closed. */
   hasLaunchingTap: boolean;
@@ -33,6 +34,7 @@ export function createFakeNotifier(): FakeNotifier {
     promptResult: 'granted',
     promptCount: 0,
     pendingReminders: [],
+    deliveredCount: 0,
     shouldFailScheduling: false,
     hasLaunchingTap: false,
     tapReminder: tapListeners.emitEvent,
@@ -69,6 +71,10 @@ export function createFakeNotifier(): FakeNotifier {
 
     async cancelAllReminders() {
       notifier.pendingReminders = [];
+    },
+
+    async dismissDeliveredReminders() {
+      notifier.deliveredCount = 0;
     },
 
     addTapListener(listener) {

@@ -124,6 +124,16 @@ test('the background task extends the plan to 30 dates ahead', async () => {
   expect(notifier.pendingReminders.at(-1).date).toBe('2027-02-17');
 });
 
+test('answering dismisses a delivered reminder', async () => {
+  const { notifier, stores } = await startWithReminder();
+  notifier.deliveredCount = 1;
+
+  await stores.challenges.getState().saveCheckIn(ANSWER);
+  await flushPromises();
+
+  expect(notifier.deliveredCount).toBe(0);
+});
+
 test('a scheduling failure does not block a save', async () => {
   const { notifier, services, stores } = await startWithReminder();
   notifier.shouldFailScheduling = true;
