@@ -4,7 +4,7 @@ import ChartColumn from 'lucide-react-native/icons/chart-column';
 import House from 'lucide-react-native/icons/house';
 import Settings from 'lucide-react-native/icons/settings';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
@@ -19,12 +19,18 @@ const TABS = [
   { routeName: 'settings', icon: Settings },
 ] as const;
 
+// iOS has no trait for `tab` or `tablist`: VoiceOver expects buttons inside a `tabbar`.
+const ROLES =
+  Platform.OS === 'ios'
+    ? ({ bar: 'tabbar', tab: 'button' } as const)
+    : ({ bar: 'tablist', tab: 'tab' } as const);
+
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const { t } = useTranslation();
   const styles = useStyles();
 
   return (
-    <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+    <View accessibilityRole={ROLES.bar} style={[styles.bar, { paddingBottom: insets.bottom }]}>
       {TABS.map(({ routeName, icon }) => {
         const isSelected = state.routes[state.index]?.name === routeName;
         const color = isSelected ? 'accent' : 'textTertiary';
@@ -32,7 +38,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
         return (
           <Touchable
             key={routeName}
-            role="tab"
+            role={ROLES.tab}
             aria-selected={isSelected}
             label={label}
             onPress={() => navigation.navigate(routeName)}

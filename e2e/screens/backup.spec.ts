@@ -38,12 +38,13 @@ async function pickFile(app: AppDriver, page: Page, bytes: Uint8Array) {
   await (await fileChooserPromise).setFiles(file);
 }
 
-/** Stops the next task at its first yield, by dropping one `setTimeout(resolve, 0)`. */
+/** Stops the next task at its first yield, by dropping `createProgressReporter`'s timer. */
 function suspendNextTask(page: Page) {
   return page.evaluate(() => {
     const startTimer = window.setTimeout;
     window.setTimeout = (callback, delayMs) => {
-      if (delayMs !== 0 || callback.length !== 1) return startTimer(callback, delayMs);
+      const isPromiseResolver = callback.length === 1;
+      if (delayMs !== 0 || !isPromiseResolver) return startTimer(callback, delayMs);
       window.setTimeout = startTimer;
       return 0;
     };

@@ -7,11 +7,11 @@ async function openAddress(app: AppDriver, address: string) {
   await addressField.press('Enter');
 }
 
-test.beforeEach(async ({ app, page }) => {
+test.beforeEach(async ({ app }) => {
   await app.runDevAction('Grant Premium');
   await app.runDevAction('/blocked');
   await app.pressButton(app.t('linkImport:browse'));
-  await page.getByText(app.t('premium:unlocked')).last().waitFor({ state: 'hidden' });
+  await app.waitForTextToHide(app.t('premium:unlocked'));
 });
 
 test('Browser', async ({ app, page }) => {

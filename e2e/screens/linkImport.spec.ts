@@ -15,10 +15,10 @@ test('Link import without Premium', async ({ app }) => {
 });
 
 test.describe('with Premium', () => {
-  test.beforeEach(async ({ app, page }) => {
+  test.beforeEach(async ({ app }) => {
     await app.runDevAction('Grant Premium');
     await app.pressButton(app.t('home:startChallenge'));
-    await page.getByText(app.t('premium:unlocked')).last().waitFor({ state: 'hidden' });
+    await app.waitForTextToHide(app.t('premium:unlocked'));
   });
 
   test('Link import results', async ({ app }) => {

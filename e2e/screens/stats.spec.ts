@@ -12,10 +12,6 @@ function scrollToTop(locator: Locator): Promise<void> {
   return locator.evaluate((element) => element.scrollIntoView());
 }
 
-function waitForToastToHide(page: Page, text: string): Promise<void> {
-  return page.getByText(text).waitFor({ state: 'hidden' });
-}
-
 for (const [screenName, sampleSet] of Object.entries(SAMPLE_SETS_BY_SCREEN)) {
   test(`Stats with Premium: ${sampleSet}`, async ({ app, page }) => {
     const { t } = app;
@@ -23,7 +19,7 @@ for (const [screenName, sampleSet] of Object.entries(SAMPLE_SETS_BY_SCREEN)) {
     await app.runDevAction(sampleSet);
     await app.pressControl('tab', t('tabs.stats'));
     await app.waitForText(t('stats:chart.spent'));
-    await waitForToastToHide(page, t('premium:unlocked'));
+    await app.waitForTextToHide(t('premium:unlocked'));
     await app.captureScreen(screenName);
 
     await scrollToTop(app.getControl('heading', t('stats:chart.title')));
@@ -55,7 +51,7 @@ test('Stats up to the first decision', async ({ app, page }) => {
   await app.pressButton(t('decision:skip'));
   await app.pressControl('tab', t('tabs.stats'));
   await app.waitForText(t('stats:pendingInsights.title'));
-  await waitForToastToHide(page, t('badges:hold_1.title'));
+  await app.waitForTextToHide(t('badges:hold_1.title'));
   await app.captureScreen('stats-one-month');
 });
 

@@ -1,16 +1,15 @@
 import { test as baseTest, type Page } from '@playwright/test';
 
 import { i18n } from '@/locales/i18n';
+import { createLabelPattern } from '@/test/support/labelPattern';
 
 import { checkAccessibility, saveScreenshots } from './screenCapture';
 
 type Role = Parameters<Page['getByRole']>[0];
 
 function createAppDriver(page: Page, language: string, projectName: string) {
-  /** Finds the first control whose label is `name`, or starts with `name` and a comma. */
   function getControl(role: Role, name: string) {
-    const escapedName = name.replace(/[$()*+.?[\\\]^{|}]/g, '\\$&').replace(/\s/g, '\\s');
-    return page.getByRole(role, { name: new RegExp(`^${escapedName}(,|$)`) }).first();
+    return page.getByRole(role, { name: createLabelPattern(name) }).first();
   }
 
   return {
@@ -21,6 +20,7 @@ function createAppDriver(page: Page, language: string, projectName: string) {
     pressButton: (name: string) => getControl('button', name).click(),
     fillField: (name: string, text: string) => getControl('textbox', name).fill(text),
     waitForText: (text: string) => page.getByText(text).filter({ visible: true }).first().waitFor(),
+    waitForTextToHide: (text: string) => page.getByText(text).last().waitFor({ state: 'hidden' }),
 
     async runDevAction(label: string) {
       const panel = page.getByRole('dialog', { name: 'Dev panel' });

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { renderApp } from '../support/renderApp';
 import type { TestServices } from '../support/testServices';
-import { advanceDays, getControl, pressButton, pressControl } from '../support/userActions';
+import { advanceDays, getControl, pressButton, pressTab } from '../support/userActions';
 
 describe('acceptance 12: streak achievement', () => {
   let services: TestServices;
@@ -19,7 +19,7 @@ describe('acceptance 12: streak achievement', () => {
 
   test('the badge shows its unlock date', async () => {
     await pressButton('Close');
-    await pressControl('tab', 'Achievements');
+    await pressTab('Achievements');
 
     expect(getControl('button', '7-day streak, Unlocked on January 8, 2027')).toBeOnTheScreen();
   });

@@ -7,7 +7,13 @@ import { fr } from '@/locales/fr';
 
 import { flattenTexts } from '../support/flattenTexts';
 import { renderApp } from '../support/renderApp';
-import { dispatchEvent, fillField, pressButton, pressControl } from '../support/userActions';
+import {
+  dispatchEvent,
+  fillField,
+  pressButton,
+  pressControl,
+  pressTab,
+} from '../support/userActions';
 
 const RUNNING_URL = `/challenge/${getSampleId(0)}`;
 const FINISHED = { startedDaysAgo: 40, desires: [8, 6, 3], outcome: 'skipped' };
@@ -37,7 +43,7 @@ describe('acceptance 11: language switch', () => {
       challenges: [runningChallenge, FINISHED, FINISHED, FINISHED],
       isPremium: true,
     });
-    await pressControl('tab', 'Settings');
+    await pressTab('Settings');
     await pressButton('Language');
     await pressControl('radio', 'Français');
   });
@@ -81,7 +87,7 @@ describe('acceptance 11: language switch', () => {
   });
 
   test('prices use French formatting', async () => {
-    await pressControl('tab', 'Accueil');
+    await pressTab('Accueil');
 
     expect(screen.getByText('1 299,50 €')).toBeOnTheScreen();
   });

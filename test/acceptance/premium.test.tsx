@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { launchApp, renderApp } from '../support/renderApp';
 import { createTestServices } from '../support/testServices';
-import { fillNewChallenge, getControl, pressButton, pressControl } from '../support/userActions';
+import { fillNewChallenge, getControl, pressButton, pressTab } from '../support/userActions';
 
 describe('acceptance 3: free limit', () => {
   test('the FAB opens Premium and creates no third challenge', async () => {
@@ -45,7 +45,7 @@ describe('acceptance 10: premium restore', () => {
     beforeEach(async () => {
       await wipeData();
       await pressButton('Restore purchase');
-      await pressControl('tab', 'Home');
+      await pressTab('Home');
     });
 
     test('the limit is lifted', async () => {
@@ -63,7 +63,7 @@ describe('acceptance 10: premium restore', () => {
       await pressButton('Yes, I bought it');
       await pressButton('Back');
 
-      await pressControl('tab', 'Stats');
+      await pressTab('Stats');
 
       expect(getControl('radio', 'January 2027, €0.00 saved, €129.00 spent')).toBeOnTheScreen();
     });

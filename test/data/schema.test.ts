@@ -15,7 +15,6 @@ test.each([
   ['challenges', 'confidence', 6],
   ['challenges', 'startDate', '08/01/2027'],
   ['challenges', 'highestDayIndex', 0],
-  ['challenges', 'status', 'paused'],
   ['challenges', 'status', 'skipped'],
   ['challenges', 'desireScore', 50],
   ['check_ins', 'challengeId', 'unknown'],
@@ -33,6 +32,16 @@ test.each([
   });
 
   const update = connection.runAsync(`UPDATE ${table} SET ${column} = ?`, [value]);
+
+  await expect(update).rejects.toMatchObject(CONSTRAINT_ERROR);
+});
+
+test('challenges.status rejects an unknown value', async () => {
+  const { connection } = await createTestServices({
+    challenges: [{ startedDaysAgo: 40, outcome: 'skipped' }],
+  });
+
+  const update = connection.runAsync('UPDATE challenges SET status = ?', ['paused']);
 
   await expect(update).rejects.toMatchObject(CONSTRAINT_ERROR);
 });

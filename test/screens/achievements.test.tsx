@@ -4,7 +4,7 @@ import { ACHIEVEMENT_ICONS } from '@/components/achievements/achievementIcons';
 
 import { renderApp } from '../support/renderApp';
 import type { TestOptions } from '../support/testServices';
-import { advanceDays, getControl, pressButton, pressControl } from '../support/userActions';
+import { advanceDays, getControl, pressButton, pressTab } from '../support/userActions';
 
 function renderAchievements(options?: TestOptions) {
   const challenges = [{ startedDaysAgo: 4, desires: [8, 7, 7, 6] }];
@@ -53,7 +53,7 @@ test('titles and unlock dates follow the language', async () => {
 test('Retry loads the badges after a failed read', async () => {
   const { sqlFaults } = await renderApp();
   sqlFaults.shouldFailStatement = () => true;
-  await pressControl('tab', 'Achievements');
+  await pressTab('Achievements');
   expect(screen.getByText("Couldn't open your data")).toBeOnTheScreen();
 
   sqlFaults.shouldFailStatement = () => false;

@@ -1,5 +1,4 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { BackHandler } from 'react-native';
 
 import { renderApp } from '../support/renderApp';
 import type { TestServices } from '../support/testServices';
@@ -8,6 +7,7 @@ import {
   fillField,
   getControl,
   pressButton,
+  pressHardwareBack,
   waitUntilIdle,
 } from '../support/userActions';
 
@@ -55,7 +55,17 @@ describe('opened from New Challenge', () => {
     expect(services.pageFetcher.requests).toEqual([]);
   });
 
-  test('back and forward move through the history', async () => {
+  test('back returns to the previous page', async () => {
+    await openAddress('shop.example/complete');
+    await openAddress('shop.example/partial');
+
+    await pressButton('Previous page');
+    await pressButton('Use this page');
+
+    expect(screen.getByLabelText('Link')).toHaveDisplayValue('https://shop.example/complete');
+  });
+
+  test('forward undoes back', async () => {
     await openAddress('shop.example/complete');
     await openAddress('shop.example/partial');
 
@@ -67,11 +77,9 @@ describe('opened from New Challenge', () => {
   });
 
   test("Android's Back returns from the first page to the start page", async () => {
-    const addListener = jest.spyOn(BackHandler, 'addEventListener');
     await openAddress('shop.example/complete');
-    const [, handleBack] = addListener.mock.lastCall;
 
-    await dispatchEvent(handleBack);
+    await pressHardwareBack();
 
     expect(screen.getByText('Find the item')).toBeOnTheScreen();
   });

@@ -72,16 +72,20 @@ test('Cancel stops the import', async () => {
 test("a second import deletes the first one's photo", async () => {
   const services = await renderForm(PRODUCT_URL);
   await pressButton('Import');
+  const [firstFileName] = await services.photoStorage.listPhotos();
 
   fillField('Link', 'https://shop.example/partial');
   await pressButton('Import');
 
-  expect(services.photoStorage.files.size).toBe(1);
+  expect(await services.photoStorage.listPhotos()).toEqual([
+    expect.not.stringContaining(firstFileName),
+  ]);
 });
 
 test('an abandoned draft leaves no imported photo', async () => {
   const services = await renderForm(PRODUCT_URL);
   await pressButton('Import');
+  expect(services.photoStorage.files.size).toBe(1);
 
   await pressButton('Close');
   await pressButton('Discard');

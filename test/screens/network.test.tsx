@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { Socket } from 'node:net';
 
 import { renderApp } from '../support/renderApp';
-import { advanceDays, fillNewChallenge, pressButton, pressControl } from '../support/userActions';
+import { advanceDays, fillNewChallenge, pressButton, pressTab } from '../support/userActions';
 
 test('a whole free journey makes no network request', async () => {
   const recordRequest = jest.fn();
@@ -21,7 +21,7 @@ test('a whole free journey makes no network request', async () => {
   for (const label of ['Check in', 'Save', 'Got it']) await pressButton(label);
   await advanceDays(services, 23);
   for (const label of ['Decide', 'Skip it']) await pressButton(label);
-  for (const label of ['Stats', 'Achievements', 'Settings']) await pressControl('tab', label);
+  for (const label of ['Stats', 'Achievements', 'Settings']) await pressTab(label);
   for (const label of ['Backup', 'Save a backup file']) await pressButton(label);
   services.fileExchange.pickedBytes = services.fileExchange.sharedFiles[0].bytes;
   for (const label of ['Restore from a file', 'Replace my data']) await pressButton(label);

@@ -1,5 +1,4 @@
 import { screen } from '@testing-library/react-native';
-import { BackHandler } from 'react-native';
 
 import { renderApp } from '../support/renderApp';
 import { TODAY } from '../support/testServices';
@@ -10,6 +9,7 @@ import {
   getControl,
   pressButton,
   pressControl,
+  pressHardwareBack,
 } from '../support/userActions';
 
 async function openNewChallenge(options?) {
@@ -100,12 +100,10 @@ describe('the draft', () => {
   });
 
   test('the hardware Back button returns one step', async () => {
-    const addEventListener = jest.spyOn(BackHandler, 'addEventListener');
     await openNewChallenge();
     await fillNewChallenge();
-    const [, handleBackPress] = addEventListener.mock.lastCall;
 
-    await dispatchEvent(handleBackPress);
+    await pressHardwareBack();
 
     expect(screen.getByText('2 of 3')).toBeOnTheScreen();
   });

@@ -75,7 +75,7 @@ describe.each([
   ['buyProduct', BUY_LABEL],
   ['restorePurchase', 'Restore purchase'],
 ])('a slow %s', (methodName, buttonLabel) => {
-  test('after 15 s the spinner gives way to Retry', async () => {
+  test('after 15 s the spinner is replaced by Retry', async () => {
     await openPremium((billing) => billing.deferCalls(methodName));
     await pressButton(buttonLabel);
     await advanceTimers(14_000);

@@ -71,7 +71,7 @@ describe('the offer', () => {
     return services;
   }
 
-  test('accepting it after the first challenge prompts and books reminders', async () => {
+  test('accepting it after the first challenge prompts and schedules reminders', async () => {
     const { notifier } = await createChallenge([]);
 
     await pressButton('Remind me');
@@ -89,7 +89,7 @@ describe('the offer', () => {
 });
 
 describe('in Settings', () => {
-  test('a chosen slot rebooks the reminders', async () => {
+  test('a chosen slot reschedules the reminders', async () => {
     const { notifier } = await renderApp({ challenges: [{}], url: '/settings' });
     await pressControl('switch', 'Daily reminder');
 
@@ -99,7 +99,7 @@ describe('in Settings', () => {
     expect(notifier.pendingReminders[0].slot).toBe('night');
   });
 
-  test('permission granted later clears the warning and books reminders', async () => {
+  test('permission granted later clears the warning and schedules reminders', async () => {
     const services = await renderApp({ challenges: [{}], url: '/settings' });
     services.notifier.promptResult = 'denied';
     await pressControl('switch', 'Daily reminder');

@@ -5,7 +5,7 @@ import { en } from '@/locales/en';
 
 import { renderApp } from '../support/renderApp';
 import type { TestOptions } from '../support/testServices';
-import { getControl, pressButton, pressControl } from '../support/userActions';
+import { getControl, pressButton, pressControl, pressTab } from '../support/userActions';
 
 const SKIPPED_IN_DECEMBER: SampleChallenge = { startedDaysAgo: 38, outcome: 'skipped' };
 
@@ -43,7 +43,7 @@ test('the hold rate is held over finished', async () => {
 test('Retry loads the stats after a failed read', async () => {
   const { sqlFaults } = await renderApp({ challenges: HISTORY });
   sqlFaults.shouldFailStatement = () => true;
-  await pressControl('tab', 'Stats');
+  await pressTab('Stats');
   expect(screen.getByText("Couldn't open your data")).toBeOnTheScreen();
 
   sqlFaults.shouldFailStatement = () => false;

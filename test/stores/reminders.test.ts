@@ -15,7 +15,7 @@ async function startWithReminder(options = {}) {
   return { services, stores, notifier: services.notifier };
 }
 
-test('a due check-in books 30 dates from today', async () => {
+test('a due check-in schedules 30 dates from today', async () => {
   const { notifier } = await startWithReminder();
 
   expect(notifier.pendingReminders).toHaveLength(30);
@@ -93,7 +93,7 @@ test('a language change translates the pending reminders', async () => {
   expect(notifier.pendingReminders[0].body).toBe('1 question vous attend aujourd’hui.');
 });
 
-test('a zone change rebooks the reminders on foreground', async () => {
+test('a zone change reschedules the reminders on foreground', async () => {
   const { notifier, services, stores } = await startWithReminder();
 
   services.clock.timeZone = 'Pacific/Auckland';

@@ -1,10 +1,14 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { BackHandler, Platform } from 'react-native';
 
+import { createLabelPattern } from './labelPattern';
 import type { TestServices } from './testServices';
 
 const FRAME_MS = 20;
 // One press can cause a write, a navigation, a query and a sheet's exit, each in its own render.
 const MAX_CHAINED_RENDER_COUNT = 5;
+
+const addBackListener = jest.spyOn(BackHandler, 'addEventListener');
 
 export function advanceTimers(durationMs: number) {
   return act(() => jest.advanceTimersByTimeAsync(durationMs));
@@ -20,10 +24,8 @@ export async function dispatchEvent(emitEvent: () => unknown) {
   await waitUntilIdle();
 }
 
-/** Finds the control whose label is `name`, or starts with `name` and a comma. */
 export function getControl(role: string, name: string) {
-  const escapedName = name.replace(/[$()*+.?[\\\]^{|}]/g, '\\$&').replace(/\s/g, '\\s');
-  return screen.getByRole(role, { name: new RegExp(`^${escapedName}(,|$)`) });
+  return screen.getByRole(role, { name: createLabelPattern(name) });
 }
 
 export async function pressControl(role: string, name: string) {
@@ -33,6 +35,16 @@ export async function pressControl(role: string, name: string) {
 
 export function pressButton(name: string) {
   return pressControl('button', name);
+}
+
+export function pressTab(name: string) {
+  return pressControl(Platform.OS === 'ios' ? 'button' : 'tab', name);
+}
+
+/** Calls the most recently added listener, as Android does. */
+export function pressHardwareBack() {
+  const [, handleBackPress] = addBackListener.mock.lastCall;
+  return dispatchEvent(handleBackPress);
 }
 
 export function fillField(label: string, text: string) {

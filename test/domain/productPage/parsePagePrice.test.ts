@@ -2,6 +2,8 @@ import * as fc from 'fast-check';
 
 import { parsePagePrice } from '@/domain/productPage/parsePagePrice';
 
+import { PROPERTY_OPTIONS } from '../../support/propertyOptions';
+
 describe('parsePagePrice', () => {
   test.each([
     ['$47.31', 4731],
@@ -37,7 +39,7 @@ describe('parsePagePrice', () => {
         const format = new Intl.NumberFormat(locale, { style: 'currency', currency: 'EUR' });
         expect(parsePagePrice(format.format(minorUnits / 100))).toBe(minorUnits);
       }),
-      { seed: 30, numRuns: 500 },
+      { ...PROPERTY_OPTIONS, numRuns: 500 },
     );
   });
 });

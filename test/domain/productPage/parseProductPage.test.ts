@@ -3,6 +3,7 @@ import * as fc from 'fast-check';
 import { MAX_PARSED_HTML_LENGTH, parseProductPage } from '@/domain/productPage/parseProductPage';
 
 import { buildJsonLd, buildMetaTags, buildProduct, PAGE_URL, parsePage } from './pageBuilders';
+import { PROPERTY_OPTIONS } from '../../support/propertyOptions';
 
 describe('parseProductPage', () => {
   test('reads all four fields from Open Graph tags', () => {
@@ -68,7 +69,7 @@ describe('parseProductPage', () => {
       fc.property(fc.array(fragment, { maxLength: 30 }), pageUrl, (fragments, url) => {
         expect(() => parseProductPage(fragments.join(''), url)).not.toThrow();
       }),
-      { seed: 30, numRuns: 1000 },
+      { ...PROPERTY_OPTIONS, numRuns: 1000 },
     );
   });
 });
