@@ -1,4 +1,9 @@
-import type { Challenge, ChallengeStatus, FinishedChallengeSummary } from '@/domain/challenge';
+import {
+  type Challenge,
+  type ChallengeStatus,
+  type FinishedChallengeSummary,
+  RUNNING_STATUSES,
+} from '@/domain/challenge';
 import type { Money } from '@/domain/currency';
 import type { CurrencyTotals } from '@/domain/savings';
 
@@ -6,8 +11,6 @@ import { insertRows } from './insertRows';
 import type { SqlConnection, SqlValue } from './sqlConnection';
 
 type ChallengeRow = Omit<Challenge, 'predictedHold'> & { predictedHold: number };
-
-const IS_RUNNING = "status IN ('active', 'awaiting_decision')";
 
 const MUTABLE_COLUMNS = [
   'title',
@@ -31,6 +34,10 @@ const COLUMNS = [
   'createdAt',
   ...MUTABLE_COLUMNS,
 ] as const;
+
+function createStatusCondition(statuses: readonly ChallengeStatus[]): string {
+  return `status IN (${statuses.map(() => '?').join(', ')})`;
+}
 
 async function selectChallenges(
   connection: SqlConnection,
@@ -57,7 +64,9 @@ export function listAllChallenges(connection: SqlConnection): Promise<Challenge[
 }
 
 export function listRunningChallenges(connection: SqlConnection): Promise<Challenge[]> {
-  return selectChallenges(connection, IS_RUNNING);
+  return selectChallenges(connection, createStatusCondition(RUNNING_STATUSES), [
+    ...RUNNING_STATUSES,
+  ]);
 }
 
 /** The most recent decision comes first. */
@@ -76,8 +85,7 @@ export async function countChallenges(
   statuses: readonly ChallengeStatus[],
 ): Promise<number> {
   const [row] = await connection.getAllAsync<{ challengeCount: number }>(
-    `SELECT count(*) AS challengeCount FROM challenges
-     WHERE status IN (${statuses.map(() => '?').join(', ')})`,
+    `SELECT count(*) AS challengeCount FROM challenges WHERE ${createStatusCondition(statuses)}`,
     [...statuses],
   );
   return row?.challengeCount ?? 0;

@@ -1,5 +1,7 @@
 import { Mutex } from 'async-mutex';
 
+import { createListenerSet } from '@/domain/listenerSet';
+
 import { migrateDatabase } from './migrations';
 import type { SqlConnection } from './sqlConnection';
 
@@ -19,7 +21,7 @@ export interface Database {
 /** Opens and migrates on first use. If that fails, the next use tries again. */
 export function createDatabase(openConnection: () => Promise<SqlConnection>): Database {
   const mutex = new Mutex();
-  const commitListeners = new Set<() => void>();
+  const commitListeners = createListenerSet<[]>();
   let sharedConnection: SqlConnection | undefined;
   let isInitialized = false;
 
@@ -50,16 +52,13 @@ export function createDatabase(openConnection: () => Promise<SqlConnection>): Da
           result = await task(connection);
         }),
       );
-      commitListeners.forEach((listener) => listener());
+      commitListeners.emitEvent();
       return result;
     },
 
     purgeDeletedRows: () =>
       runQuery((connection) => connection.execAsync('VACUUM; PRAGMA wal_checkpoint(TRUNCATE);')),
 
-    addCommitListener(listener) {
-      commitListeners.add(listener);
-      return () => commitListeners.delete(listener);
-    },
+    addCommitListener: commitListeners.addListener,
   };
 }

@@ -16,3 +16,9 @@ export function getFormattingLocale(language: Language, deviceLocale: DeviceLoca
   const { languageCode, regionCode } = deviceLocale;
   return languageCode === language && regionCode ? `${language}-${regionCode}` : language;
 }
+
+/** Returns the Accept-Language header that asks for pages in the app's `language`. */
+export function getAcceptLanguage(language: Language, deviceLocale: DeviceLocale): string {
+  const locale = getFormattingLocale(language, deviceLocale);
+  return locale === language ? language : `${locale},${language};q=0.9`;
+}

@@ -4,7 +4,7 @@ import { addDays, type LocalDate } from './localDate';
 import { REMINDER_SLOT_HOURS, type ReminderSlot } from './settings';
 import { type CurrentTime, getInstant } from './timeZone';
 
-/** iOS holds at most 64 pending notifications. */
+/** Must stay below iOS's limit of 64 pending notifications. */
 const PLANNED_DATE_COUNT = 30;
 
 export type DueCountsByDate = Record<LocalDate, number>;

@@ -1,5 +1,3 @@
-import { type DeviceLocale, getFormattingLocale, type Language } from './locale';
-
 export interface WebPage {
   /** The address after redirects. */
   url: string;
@@ -13,10 +11,4 @@ export function upgradeToHttps(url: string): string {
 
 export function isHttpsUrl(url: string): boolean {
   return /^https:\/\//i.test(url) && URL.canParse(url);
-}
-
-/** Returns the Accept-Language header that asks for pages in the app's `language`. */
-export function getAcceptLanguage(language: Language, deviceLocale: DeviceLocale): string {
-  const locale = getFormattingLocale(language, deviceLocale);
-  return locale === language ? language : `${locale},${language};q=0.9`;
 }

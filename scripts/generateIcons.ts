@@ -1,6 +1,7 @@
 import { chromium } from '@playwright/test';
 import path from 'node:path';
 
+import { palettes } from '@/constants/theme';
 import { CHALLENGE_DAY_COUNT } from '@/domain/challenge';
 
 import { findChromium } from './findChromium';
@@ -19,8 +20,8 @@ interface IconVariant {
 
 const OUTPUT_DIRECTORY = path.join(__dirname, '../assets');
 
-const LIGHT_ACCENT = '#1F7358';
-const DARK_ACCENT = '#63C9A0';
+const LIGHT_ACCENT = palettes.light.accent;
+const DARK_ACCENT = palettes.dark.accent;
 const WHITE = '#FFFFFF';
 
 // Drawing coordinates have their origin at the centre of the ring.

@@ -2,15 +2,10 @@ import { loadAppStoreModule } from '@/modules/store-billing/appStoreModule';
 import { loadPlayModule } from '@/modules/store-billing/playModule';
 
 import { createAppStoreBilling } from './billingAppStore';
+import { type BillingError, STORE_UNAVAILABLE } from './billingErrors';
 import { createPlayBilling } from './billingPlay';
 
 const PREMIUM_PRODUCT_ID = 'app.unbought.premium';
-
-export interface BillingError {
-  status: 'error';
-  /** `store_unavailable`: the store is absent, is unreachable or does not list the product. */
-  reason: 'store_unavailable' | 'failed';
-}
 
 /** `displayPrice` is formatted by the store, in the currency of the store account. */
 export type ProductResult = { status: 'available'; displayPrice: string } | BillingError;
@@ -25,7 +20,7 @@ export type PurchaseResult =
   | { status: 'not_owned' }
   | BillingError;
 
-export type EntitlementListener = (change: EntitlementChange) => void;
+type EntitlementListener = (change: EntitlementChange) => void;
 
 /**
  * The one-time Premium purchase. No method rejects or times out.
@@ -65,5 +60,5 @@ export function createBilling(): Billing {
 }
 
 async function reportStoreUnavailable(): Promise<BillingError> {
-  return { status: 'error', reason: 'store_unavailable' };
+  return STORE_UNAVAILABLE;
 }

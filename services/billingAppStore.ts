@@ -1,22 +1,15 @@
+import { createListenerSet } from '@/domain/listenerSet';
 import {
   AppStoreErrorCode,
   type AppStoreModule,
   type AppStoreTransaction,
 } from '@/modules/store-billing/appStoreModule';
 
-import type {
-  Billing,
-  BillingError,
-  EntitlementListener,
-  ProductResult,
-  PurchaseResult,
-} from './billing';
-
-const STORE_UNAVAILABLE: BillingError = { status: 'error', reason: 'store_unavailable' };
-const FAILED: BillingError = { status: 'error', reason: 'failed' };
+import type { Billing, EntitlementChange, ProductResult, PurchaseResult } from './billing';
+import { type BillingError, FAILED, STORE_UNAVAILABLE } from './billingErrors';
 
 export function createAppStoreBilling(nativeModule: AppStoreModule, productId: string): Billing {
-  const listeners = new Set<EntitlementListener>();
+  const listeners = createListenerSet<[EntitlementChange]>();
 
   async function processTransaction(transaction: AppStoreTransaction): Promise<PurchaseResult> {
     if (!transaction.isVerified) return FAILED;
@@ -72,7 +65,7 @@ export function createAppStoreBilling(nativeModule: AppStoreModule, productId: s
     if (transaction.productId !== productId) return;
     const result = await processUpdate(transaction).catch(mapError);
     if (result.status === 'purchased' || result.status === 'refunded') {
-      listeners.forEach((listener) => listener(result));
+      listeners.emitEvent(result);
     }
   });
 
@@ -81,10 +74,7 @@ export function createAppStoreBilling(nativeModule: AppStoreModule, productId: s
     buyProduct: () => buyProduct().catch(mapCancellableError),
     restorePurchase: () => restorePurchase().catch(mapCancellableError),
     getCurrentEntitlement: () => getCurrentEntitlement().catch(mapError),
-    addEntitlementListener(listener) {
-      listeners.add(listener);
-      return () => void listeners.delete(listener);
-    },
+    addEntitlementListener: listeners.addListener,
   };
 }
 

@@ -1,3 +1,4 @@
+import { createListenerSet } from '@/domain/listenerSet';
 import {
   type PlayModule,
   type PlayPurchasesResponse,
@@ -5,16 +6,8 @@ import {
   PlayResponseCode,
 } from '@/modules/store-billing/playModule';
 
-import type {
-  Billing,
-  BillingError,
-  EntitlementListener,
-  ProductResult,
-  PurchaseResult,
-} from './billing';
-
-const STORE_UNAVAILABLE: BillingError = { status: 'error', reason: 'store_unavailable' };
-const FAILED: BillingError = { status: 'error', reason: 'failed' };
+import type { Billing, EntitlementChange, ProductResult, PurchaseResult } from './billing';
+import { type BillingError, FAILED, STORE_UNAVAILABLE } from './billingErrors';
 
 const STORE_UNAVAILABLE_CODES: number[] = [
   PlayResponseCode.FEATURE_NOT_SUPPORTED,
@@ -26,7 +19,7 @@ const STORE_UNAVAILABLE_CODES: number[] = [
 ];
 
 export function createPlayBilling(nativeModule: PlayModule, productId: string): Billing {
-  const listeners = new Set<EntitlementListener>();
+  const listeners = createListenerSet<[EntitlementChange]>();
   const purchaseResolvers = new Set<(result: PurchaseResult) => void>();
   let connectionAttempt: Promise<number> | null = null;
 
@@ -112,7 +105,7 @@ export function createPlayBilling(nativeModule: PlayModule, productId: string): 
     const result = await processFlowResponse(response).catch(() => FAILED);
     purchaseResolvers.forEach((resolve) => resolve(result));
     purchaseResolvers.clear();
-    if (result.status === 'purchased') listeners.forEach((listener) => listener(result));
+    if (result.status === 'purchased') listeners.emitEvent(result);
   });
 
   return {
@@ -120,10 +113,7 @@ export function createPlayBilling(nativeModule: PlayModule, productId: string): 
     buyProduct: () => buyProduct().catch(() => FAILED),
     restorePurchase: (token) => queryEntitlement(token).catch(() => FAILED),
     getCurrentEntitlement: (token) => queryEntitlement(token).catch(() => FAILED),
-    addEntitlementListener(listener) {
-      listeners.add(listener);
-      return () => void listeners.delete(listener);
-    },
+    addEntitlementListener: listeners.addListener,
   };
 }
 

@@ -3,7 +3,7 @@ import { type AxiosInstance, isAxiosError } from 'axios';
 import { upgradeToHttps } from '@/domain/webPage';
 
 export const TRANSFER_TIMEOUT_MS = 10_000;
-export const MAX_TRANSFER_BYTE_COUNT = 10 * 1024 * 1024;
+const MAX_TRANSFER_BYTE_COUNT = 10 * 1024 * 1024;
 
 // Many shops refuse the default, which names okhttp or CFNetwork.
 const MOBILE_USER_AGENT =

@@ -16,7 +16,7 @@ import type { ToastState } from './toastStore';
 export type LoadFailure = 'read_failed' | 'unsupported_schema';
 
 /** The actions that span every other store. */
-export interface AppState {
+export interface AppStoreState {
   loadStatus: 'loading' | 'loaded' | LoadFailure;
   /** Runs at launch and on retry. A failure is reported through `loadStatus`. */
   startApp(): Promise<void>;
@@ -42,7 +42,7 @@ export function createAppStore(services: Services, stores: Dependencies) {
   const { loadSettings } = stores.settings.getState();
   const { showToast } = stores.toast.getState();
 
-  return createStore<AppState>()((set, get) => {
+  return createStore<AppStoreState>()((set, get) => {
     async function loadStores(): Promise<void> {
       try {
         await loadSettings();

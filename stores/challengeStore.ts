@@ -39,7 +39,7 @@ import type { ToastState } from './toastStore';
 /** The challenge as stored, or null if a rule prevented the write. */
 type WriteResult = Promise<ChallengeWithHistory | null>;
 
-/** If an action rejects, the database and the lists are unchanged. */
+/** If an action other than `refreshChallenges` rejects, nothing has changed. */
 export interface ChallengeState extends ChallengeLists {
   today: LocalDate;
   /** Updates `today`, stores each running challenge's day index and reloads the lists. */

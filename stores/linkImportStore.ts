@@ -9,8 +9,9 @@ import {
   omitEditedFields,
   type ProductErrorCode,
 } from '@/domain/linkImport';
+import { getAcceptLanguage } from '@/domain/locale';
 import { parseProductPage } from '@/domain/productPage/parseProductPage';
-import { getAcceptLanguage, type WebPage } from '@/domain/webPage';
+import type { WebPage } from '@/domain/webPage';
 import type { TransferErrorCode, TransferOptions } from '@/services/httpTransfer';
 import type { Services } from '@/services/services';
 

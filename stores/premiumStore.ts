@@ -9,10 +9,10 @@ import type { ToastState } from './toastStore';
 
 /** No action rejects. */
 export interface PremiumState extends Entitlement {
-  /** False until secure storage or the store has answered. */
+  /** False until secure storage or `billing` has answered. */
   isEntitlementKnown: boolean;
   loadCachedEntitlement(): Promise<void>;
-  /** Asks the store, which detects a refund or a purchase completed while the app was closed. */
+  /** Asks `billing`, which detects a refund or a purchase completed while the app was closed. */
   checkEntitlement(): Promise<PurchaseResult>;
   buyPremium(): Promise<PurchaseResult>;
   restorePremium(): Promise<PurchaseResult>;
@@ -43,7 +43,7 @@ export function createPremiumStore(services: Services, toast: StoreApi<ToastStat
       async loadCachedEntitlement() {
         if (get().isEntitlementKnown) return;
         const entitlement = await entitlementStorage.readEntitlement().catch(logger.logError);
-        // The store can answer during the read, and its answer is the newer one.
+        // `billing` can answer during the read, and its answer is the newer one.
         if (entitlement && !get().isEntitlementKnown) {
           set({ ...entitlement, isEntitlementKnown: true });
         }

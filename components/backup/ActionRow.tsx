@@ -2,11 +2,10 @@ import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
-import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { IconTile } from '@/components/ui/IconTile';
-import { Column } from '@/components/ui/Layout';
 import { listRowStyle } from '@/components/ui/ListRow';
+import { TitledText } from '@/components/ui/TitledText';
 import { Touchable } from '@/components/ui/Touchable';
 import { sizes, spacing } from '@/constants/theme';
 import { useColors } from '@/hooks/useColors';
@@ -33,12 +32,11 @@ export function ActionRow(props: ActionRowProps) {
       style={styles.row}
     >
       <IconTile icon={icon} size={sizes.touchTarget} />
-      <Column gap="none" isFlexible>
-        <AppText variant="label" color={isDisabled ? 'textTertiary' : 'textPrimary'}>
-          {label}
-        </AppText>
-        <AppText variant="caption">{description}</AppText>
-      </Column>
+      <TitledText
+        title={label}
+        titleColor={isDisabled ? 'textTertiary' : 'textPrimary'}
+        caption={description}
+      />
       {isBusy ? (
         <ActivityIndicator aria-hidden color={colors.textTertiary} />
       ) : (

@@ -9,7 +9,7 @@ import { Button } from '@/components/ui/Button';
 import { ScreenTitle } from '@/components/ui/Headings';
 import { Icon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Layout';
-import { ListGroup } from '@/components/ui/ListRow';
+import { ListGroup } from '@/components/ui/ListGroup';
 import { BackButton } from '@/components/ui/NavigationButtons';
 import { Screen } from '@/components/ui/Screen';
 import { useChallengeStore } from '@/contexts/StoresContext';

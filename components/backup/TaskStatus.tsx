@@ -8,8 +8,10 @@ import { TaskProgress } from './TaskProgress';
 
 function getFailureKey({ task, code }: BackupFailure) {
   if (code === null) return `failures.${task}` as const;
-  if (task !== 'save') return `refusals.${code}` as const;
-  return code === 'too_large' ? 'saveRefusals.too_large' : 'saveRefusals.inconsistent';
+  if (task !== 'save') return `validationErrors.${code}` as const;
+  return code === 'too_large'
+    ? 'saveValidationErrors.too_large'
+    : 'saveValidationErrors.inconsistent';
 }
 
 /** The progress of the running task, or the warning that the last one left. */

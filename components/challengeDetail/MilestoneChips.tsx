@@ -7,8 +7,8 @@ import { View } from 'react-native';
 import type { ChallengeProps } from '@/components/challenge/ChallengeLoader';
 import { Row } from '@/components/ui/Layout';
 import { Pill } from '@/components/ui/Pill';
-import { Touchable } from '@/components/ui/Touchable';
-import { radii, sizes, spacing } from '@/constants/theme';
+import { Touchable, touchTargetStyle } from '@/components/ui/Touchable';
+import { radii, spacing } from '@/constants/theme';
 import { isMilestoneUnlocked } from '@/domain/challengeProgress';
 import { MILESTONE_DAYS, type MilestoneDay } from '@/domain/milestone';
 import { createStyleHook } from '@/hooks/createStyleHook';
@@ -32,7 +32,7 @@ function MilestoneChip({ challenge, day }: ChallengeProps & { day: MilestoneDay 
 
   if (!isMilestoneUnlocked(challenge, day, today)) {
     return (
-      <View accessible role="img" aria-label={t('lockedLabel', { day })} style={styles.target}>
+      <View accessible role="img" aria-label={t('lockedLabel', { day })} style={touchTargetStyle}>
         <Pill label={String(day)} icon={Lock} />
       </View>
     );
@@ -43,7 +43,7 @@ function MilestoneChip({ challenge, day }: ChallengeProps & { day: MilestoneDay 
     <Touchable
       label={t(isUnread ? 'unreadLabel' : 'label', { day })}
       onPress={() => router.navigate(`/challenge/${challenge.id}/milestone/${day}`)}
-      style={styles.target}
+      style={touchTargetStyle}
     >
       <View>
         <Pill label={t('label', { day })} icon={BookOpen} tone="highlight" />
@@ -55,7 +55,6 @@ function MilestoneChip({ challenge, day }: ChallengeProps & { day: MilestoneDay 
 
 const useStyles = createStyleHook((colors) => ({
   chips: { marginVertical: -spacing.sm },
-  target: { minHeight: sizes.touchTarget, justifyContent: 'center' },
   unreadDot: {
     position: 'absolute',
     top: -3,

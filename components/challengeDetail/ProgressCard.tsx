@@ -54,7 +54,7 @@ export function ProgressCard({ challenge }: ChallengeProps) {
             />
           )}
           <Figure
-            label={t('progress.wanting')}
+            label={t('progress.desire')}
             value={count > 0 ? t('progress.desireRange', desireRange) : t('challenge:noAnswers')}
           />
         </Column>

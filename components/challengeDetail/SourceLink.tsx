@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { ListGroup, ListRow } from '@/components/ui/ListRow';
+import { ListGroup } from '@/components/ui/ListGroup';
+import { ListRow } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
 import { useServices } from '@/contexts/ServicesContext';
 import { getDisplayHost } from '@/domain/productUrl';

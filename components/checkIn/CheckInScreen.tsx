@@ -7,10 +7,10 @@ import { ItemPhoto } from '@/components/challenge/ItemPhoto';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { DiscardSheet } from '@/components/ui/DiscardSheet';
-import { Column } from '@/components/ui/Layout';
 import { SaveErrorNotice } from '@/components/ui/SaveErrorNotice';
 import { SheetPanel } from '@/components/ui/SheetPanel';
 import { TextField } from '@/components/ui/TextField';
+import { TitledText } from '@/components/ui/TitledText';
 import { ToastHost } from '@/components/ui/ToastHost';
 import { useChallengeStore } from '@/contexts/StoresContext';
 import { MAX_NOTE_LENGTH } from '@/domain/challenge';
@@ -56,12 +56,11 @@ function CheckInForm({ challenge }: ChallengeProps) {
   const header = (
     <>
       <ItemPhoto fileName={challenge.photoFileName} size={44} />
-      <Column gap="none" isFlexible>
-        <AppText variant="label" numberOfLines={2}>
-          {challenge.title}
-        </AppText>
-        <AppText variant="caption">{t('challenge:dayOfTotal', { dayIndex })}</AppText>
-      </Column>
+      <TitledText
+        title={challenge.title}
+        maxTitleLineCount={2}
+        caption={t('challenge:dayOfTotal', { dayIndex })}
+      />
       {total > 1 && (
         <AppText variant="overline">{t('common:position', { position, total })}</AppText>
       )}

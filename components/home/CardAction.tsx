@@ -7,8 +7,8 @@ import type { ChallengeProps } from '@/components/challenge/ChallengeLoader';
 import { AppText } from '@/components/ui/AppText';
 import { FadeIn } from '@/components/ui/FadeIn';
 import { Pill } from '@/components/ui/Pill';
-import { Touchable } from '@/components/ui/Touchable';
-import { motion, radii, sizes, spacing } from '@/constants/theme';
+import { Touchable, touchTargetStyle } from '@/components/ui/Touchable';
+import { motion, radii, spacing } from '@/constants/theme';
 import { isCheckInDue, isDecisionDue } from '@/domain/challengeProgress';
 import { createStyleHook } from '@/hooks/createStyleHook';
 import { startCheckInSequence } from '@/hooks/useCheckInSequence';
@@ -22,7 +22,7 @@ export function CardAction({ challenge }: ChallengeProps) {
 
   function renderButton(label: string, onPress: () => void) {
     return (
-      <Touchable label={`${label}, ${challenge.title}`} onPress={onPress} style={styles.target}>
+      <Touchable label={`${label}, ${challenge.title}`} onPress={onPress} style={touchTargetStyle}>
         <View style={styles.button}>
           <AppText variant="bodyStrong" color="onAccent" align="center">
             {label}
@@ -48,7 +48,6 @@ export function CardAction({ challenge }: ChallengeProps) {
 }
 
 const useStyles = createStyleHook((colors) => ({
-  target: { minHeight: sizes.touchTarget, justifyContent: 'center' },
   button: {
     paddingHorizontal: spacing.lg,
     paddingVertical: 7,

@@ -5,10 +5,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { ItemPhoto } from '@/components/challenge/ItemPhoto';
-import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
-import { Column, Row } from '@/components/ui/Layout';
+import { Row } from '@/components/ui/Layout';
+import { TitledText } from '@/components/ui/TitledText';
 import { Touchable } from '@/components/ui/Touchable';
 import { radii, spacing } from '@/constants/theme';
 import type { FinishedChallengeSummary } from '@/domain/challenge';
@@ -30,14 +30,12 @@ export const FinishedChallengeRow = memo(function FinishedChallengeRow({
       <Card style={styles.card}>
         <Row>
           <ItemPhoto fileName={photoFileName} size={44} />
-          <Column gap="none" isFlexible>
-            <AppText variant="label" numberOfLines={2}>
-              {title}
-            </AppText>
-            <AppText variant="caption" color={status === 'skipped' ? 'accent' : 'textSecondary'}>
-              {outcome}
-            </AppText>
-          </Column>
+          <TitledText
+            title={title}
+            maxTitleLineCount={2}
+            caption={outcome}
+            captionColor={status === 'skipped' ? 'accent' : 'textSecondary'}
+          />
           <Icon icon={ChevronRight} size={16} />
         </Row>
       </Card>

@@ -5,8 +5,8 @@ import { AppText } from '@/components/ui/AppText';
 import { CurrencySheet } from '@/components/ui/CurrencySheet';
 import { Icon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Layout';
-import { Touchable } from '@/components/ui/Touchable';
-import { radii, sizes, spacing } from '@/constants/theme';
+import { Touchable, touchTargetStyle } from '@/components/ui/Touchable';
+import { radii, spacing } from '@/constants/theme';
 import type { Currency } from '@/domain/currency';
 import { createStyleHook } from '@/hooks/createStyleHook';
 import { useSheetState } from '@/hooks/useSheetState';
@@ -23,7 +23,11 @@ export function CurrencyButton({ currency, onSelect }: CurrencyButtonProps) {
 
   return (
     <>
-      <Touchable label={`${t('currency')}, ${currency}`} onPress={openSheet} style={styles.target}>
+      <Touchable
+        label={`${t('currency')}, ${currency}`}
+        onPress={openSheet}
+        style={touchTargetStyle}
+      >
         <Row gap="xs" style={styles.chip}>
           <AppText variant="bodyStrong">{currency}</AppText>
           <Icon icon={ChevronDown} size={16} />
@@ -40,7 +44,6 @@ export function CurrencyButton({ currency, onSelect }: CurrencyButtonProps) {
 }
 
 const useStyles = createStyleHook((colors) => ({
-  target: { minHeight: sizes.touchTarget, justifyContent: 'center' },
   chip: {
     paddingHorizontal: spacing.md,
     paddingVertical: 6,

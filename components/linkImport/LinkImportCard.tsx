@@ -30,9 +30,9 @@ export function LinkImportCard(formProps: ItemFormProps) {
   const isOnline = useIsOnline();
   const isFocused = useIsFocused();
 
-  // Opening the browser makes the offer due. An import, from there or from here, withdraws it.
-  const [isPasteOfferDue, setIsPasteOfferDue] = useState(false);
-  if (isPasteOfferDue && progress.status !== 'idle') setIsPasteOfferDue(false);
+  // Set by `openBrowser`, and cleared when `progress.status` leaves `idle`.
+  const [shouldOfferPaste, setShouldOfferPaste] = useState(false);
+  if (shouldOfferPaste && progress.status !== 'idle') setShouldOfferPaste(false);
 
   // A free user's button opens Premium, which has its own offline state.
   const isImportDisabled = isPremium && !isOnline;
@@ -45,12 +45,12 @@ export function LinkImportCard(formProps: ItemFormProps) {
 
   function openBrowser(): void {
     cancelImport();
-    setIsPasteOfferDue(true);
+    setShouldOfferPaste(true);
     router.navigate('/browser');
   }
 
   function changeLink(changes: Partial<ItemForm>): void {
-    setIsPasteOfferDue(false);
+    setShouldOfferPaste(false);
     formProps.onChange(changes);
   }
 
@@ -93,10 +93,10 @@ export function LinkImportCard(formProps: ItemFormProps) {
       )}
       {isImportDisabled && <Notice message={t('offline')} icon={WifiOff} />}
       <ImportResultNotice progress={progress} />
-      {isPasteOfferDue && isPremium && isFocused && (
+      {shouldOfferPaste && isPremium && isFocused && (
         <PasteOffer
           onPaste={(linkText) => changeLink({ linkText })}
-          onDecline={() => setIsPasteOfferDue(false)}
+          onDecline={() => setShouldOfferPaste(false)}
         />
       )}
     </Card>

@@ -2,10 +2,10 @@ import type { LucideIcon } from 'lucide-react-native';
 import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 
-import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
-import { Column, Row } from '@/components/ui/Layout';
+import { Row } from '@/components/ui/Layout';
+import { TitledText } from '@/components/ui/TitledText';
 import { Touchable } from '@/components/ui/Touchable';
 import { createStyleHook } from '@/hooks/createStyleHook';
 
@@ -36,10 +36,7 @@ export function PredictionOption({
       <Card style={isSelected && styles.selected}>
         <Row>
           <Icon icon={icon} size={22} color={isSelected ? 'accent' : 'textSecondary'} />
-          <Column gap="none" isFlexible>
-            <AppText variant="label">{label}</AppText>
-            <AppText variant="caption">{description}</AppText>
-          </Column>
+          <TitledText title={label} caption={description} />
           <Icon
             icon={isSelected ? CircleCheck : Circle}
             size={22}

@@ -5,12 +5,12 @@ import InfinityIcon from 'lucide-react-native/icons/infinity';
 import Link from 'lucide-react-native/icons/link';
 import { useTranslation } from 'react-i18next';
 
-import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { IconTile } from '@/components/ui/IconTile';
-import { Column, Row } from '@/components/ui/Layout';
+import { Row } from '@/components/ui/Layout';
 import { CloseButton } from '@/components/ui/NavigationButtons';
 import { Screen } from '@/components/ui/Screen';
+import { TitledText } from '@/components/ui/TitledText';
 import { usePremiumStore } from '@/contexts/StoresContext';
 
 import { PremiumHeader } from './PremiumHeader';
@@ -47,10 +47,10 @@ export function PremiumScreen({ reason }: PremiumScreenProps) {
       {PREMIUM_FEATURES.map((feature) => (
         <Row key={feature} accessible>
           <IconTile icon={ICONS[feature]} size={44} tone="highlight" />
-          <Column gap="none" isFlexible>
-            <AppText variant="label">{t(`benefits.${feature}.title`)}</AppText>
-            <AppText variant="caption">{t(`benefits.${feature}.description`)}</AppText>
-          </Column>
+          <TitledText
+            title={t(`benefits.${feature}.title`)}
+            caption={t(`benefits.${feature}.description`)}
+          />
         </Row>
       ))}
     </Screen>

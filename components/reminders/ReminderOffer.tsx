@@ -2,19 +2,20 @@ import Bell from 'lucide-react-native/icons/bell';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { IconTile } from '@/components/ui/IconTile';
-import { Column, Row, StackingRow } from '@/components/ui/Layout';
+import { Row, StackingRow } from '@/components/ui/Layout';
 import { Notice } from '@/components/ui/Notice';
 import { SaveErrorNotice } from '@/components/ui/SaveErrorNotice';
+import { TitledText } from '@/components/ui/TitledText';
 import { useReminderStore, useSettingsStore } from '@/contexts/StoresContext';
 import { REMINDER_SLOT_HOURS } from '@/domain/settings';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useFormatters } from '@/hooks/useFormatters';
 
-import { ReminderWarning, useReminderProblem } from './ReminderWarning';
+import { ReminderWarning } from './ReminderWarning';
+import { useReminderProblem } from './useReminderProblem';
 
 /** Offers the daily reminder, then shows the result of accepting it. */
 export function ReminderOffer() {
@@ -34,10 +35,7 @@ export function ReminderOffer() {
     <Card>
       <Row>
         <IconTile icon={Bell} size={44} tone="accent" />
-        <Column gap="none" isFlexible>
-          <AppText variant="label">{t('offer.title')}</AppText>
-          <AppText variant="caption">{t('offer.message', { time })}</AppText>
-        </Column>
+        <TitledText title={t('offer.title')} caption={t('offer.message', { time })} />
       </Row>
       {enableAction.hasFailed && <SaveErrorNotice />}
       <StackingRow gap="sm" align="stretch">

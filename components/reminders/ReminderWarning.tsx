@@ -3,20 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import { Notice } from '@/components/ui/Notice';
 import { useServices } from '@/contexts/ServicesContext';
-import { useReminderStore, useSettingsStore } from '@/contexts/StoresContext';
+import { useReminderStore } from '@/contexts/StoresContext';
 
-type ReminderProblem = 'permission_missing' | 'scheduling_failed';
-
-/** Returns what prevents reminders from being delivered, or null. */
-export function useReminderProblem(): ReminderProblem | null {
-  const { permission, hasSchedulingFailed } = useReminderStore((state) => state);
-  const isEnabled = useSettingsStore((state) => state.settings.reminderEnabled);
-  // After a first refusal Android can still prompt, so it reports `undetermined`.
-  if (permission === 'denied' || (isEnabled && permission === 'undetermined')) {
-    return 'permission_missing';
-  }
-  return isEnabled && hasSchedulingFailed ? 'scheduling_failed' : null;
-}
+import type { ReminderProblem } from './useReminderProblem';
 
 export function ReminderWarning({ problem }: { problem: ReminderProblem }) {
   const { t } = useTranslation(['reminders', 'common']);

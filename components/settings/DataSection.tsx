@@ -4,7 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '@/components/ui/AppText';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { SectionTitle } from '@/components/ui/Headings';
-import { ListGroup, ListRow } from '@/components/ui/ListRow';
+import { ListGroup } from '@/components/ui/ListGroup';
+import { ListRow } from '@/components/ui/ListRow';
 import { useAppStore } from '@/contexts/StoresContext';
 import { useSheetState } from '@/hooks/useSheetState';
 

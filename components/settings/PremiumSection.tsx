@@ -4,7 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { PurchaseNotice } from '@/components/premium/PurchaseNotice';
 import { useBillingRequest } from '@/components/premium/useBillingRequest';
 import { SectionTitle } from '@/components/ui/Headings';
-import { ListGroup, ListRow } from '@/components/ui/ListRow';
+import { ListGroup } from '@/components/ui/ListGroup';
+import { ListRow } from '@/components/ui/ListRow';
 import { usePremiumStore } from '@/contexts/StoresContext';
 import type { PurchaseResult } from '@/services/billing';
 

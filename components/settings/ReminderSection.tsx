@@ -1,9 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
-import { ReminderWarning, useReminderProblem } from '@/components/reminders/ReminderWarning';
+import { ReminderWarning } from '@/components/reminders/ReminderWarning';
+import { useReminderProblem } from '@/components/reminders/useReminderProblem';
 import { ChoiceSheet } from '@/components/ui/ChoiceSheet';
 import { SectionTitle } from '@/components/ui/Headings';
-import { ListGroup, ListRow } from '@/components/ui/ListRow';
+import { ListGroup } from '@/components/ui/ListGroup';
+import { ListRow } from '@/components/ui/ListRow';
 import { SaveErrorNotice } from '@/components/ui/SaveErrorNotice';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { useReminderStore, useSettingsStore } from '@/contexts/StoresContext';

@@ -3,8 +3,8 @@ import { View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Row } from '@/components/ui/Layout';
-import { Touchable } from '@/components/ui/Touchable';
-import { radii, sizes, spacing } from '@/constants/theme';
+import { Touchable, touchTargetStyle } from '@/components/ui/Touchable';
+import { radii, spacing } from '@/constants/theme';
 import type { Currency } from '@/domain/currency';
 import { createStyleHook } from '@/hooks/createStyleHook';
 
@@ -36,7 +36,7 @@ export function CurrencySwitch({ currencies, selectedCurrency, onSelect }: Curre
             aria-checked={isSelected}
             label={`${currency}, ${t(`common:currencies.${currency}`)}`}
             onPress={() => onSelect(currency)}
-            style={styles.target}
+            style={touchTargetStyle}
           >
             <View style={[styles.chip, isSelected && styles.selected]}>
               <AppText variant="captionStrong" color={isSelected ? 'surface' : 'textSecondary'}>
@@ -52,7 +52,6 @@ export function CurrencySwitch({ currencies, selectedCurrency, onSelect }: Curre
 
 const useStyles = createStyleHook((colors) => ({
   group: { maxWidth: '100%' },
-  target: { minWidth: sizes.touchTarget, minHeight: sizes.touchTarget, justifyContent: 'center' },
   chip: {
     alignItems: 'center',
     paddingHorizontal: 10,

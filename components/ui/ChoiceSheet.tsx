@@ -1,12 +1,11 @@
 import Check from 'lucide-react-native/icons/check';
-import { Fragment } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { sizes, spacing } from '@/constants/theme';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 
 import { AppText } from './AppText';
-import { Divider } from './Divider';
+import { DividedList } from './DividedList';
 import { Icon } from './Icon';
 import { SaveErrorNotice } from './SaveErrorNotice';
 import { Sheet, type SheetProps } from './Sheet';
@@ -39,31 +38,29 @@ export function ChoiceSheet<Value extends string>({
       footer={selectAction.hasFailed && <SaveErrorNotice />}
       onClosed={selectAction.clearFailure}
     >
-      <View role="radiogroup" aria-label={sheetProps.title}>
-        {choices.map(({ value, label, detail }, index) => {
+      <DividedList role="radiogroup" aria-label={sheetProps.title}>
+        {choices.map(({ value, label, detail }) => {
           const isSelected = value === selectedValue;
           return (
-            <Fragment key={value}>
-              {index > 0 && <Divider />}
-              <Touchable
-                role="radio"
-                aria-checked={isSelected}
-                label={detail ? `${label}, ${detail}` : label}
-                onPress={() => selectAction.runAction(value)}
-                style={styles.choice}
-              >
-                <AppText variant={isSelected ? 'label' : 'input'} isFlexible>
-                  {label}
-                </AppText>
-                <AppText variant="caption">{detail}</AppText>
-                <View style={styles.checkSlot}>
-                  {isSelected && <Icon icon={Check} color="accent" strokeWidth={2.25} />}
-                </View>
-              </Touchable>
-            </Fragment>
+            <Touchable
+              key={value}
+              role="radio"
+              aria-checked={isSelected}
+              label={detail ? `${label}, ${detail}` : label}
+              onPress={() => selectAction.runAction(value)}
+              style={styles.choice}
+            >
+              <AppText variant={isSelected ? 'label' : 'input'} isFlexible>
+                {label}
+              </AppText>
+              <AppText variant="caption">{detail}</AppText>
+              <View style={styles.checkSlot}>
+                {isSelected && <Icon icon={Check} color="accent" strokeWidth={2.25} />}
+              </View>
+            </Touchable>
           );
         })}
-      </View>
+      </DividedList>
     </Sheet>
   );
 }

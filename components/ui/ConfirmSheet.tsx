@@ -1,4 +1,3 @@
-import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useAsyncAction } from '@/hooks/useAsyncAction';
@@ -10,8 +9,6 @@ import { Sheet, type SheetProps } from './Sheet';
 
 interface ConfirmSheetProps extends Omit<SheetProps, 'children' | 'footer'> {
   message: string;
-  /** Shown below `message`. */
-  children?: ReactNode;
   confirmLabel: string;
   confirmVariant?: ButtonVariant;
   cancelLabel?: string;
@@ -22,7 +19,6 @@ interface ConfirmSheetProps extends Omit<SheetProps, 'children' | 'footer'> {
 
 export function ConfirmSheet({
   message,
-  children,
   confirmLabel,
   confirmVariant = 'danger',
   cancelLabel,
@@ -64,7 +60,6 @@ export function ConfirmSheet({
       }
     >
       <AppText color="textSecondary">{message}</AppText>
-      {children}
     </Sheet>
   );
 }

@@ -1,14 +1,11 @@
 import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { Children, Fragment, type ReactNode } from 'react';
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { ActivityIndicator } from 'react-native';
 
-import { type ColorName, radii, sizes, spacing } from '@/constants/theme';
+import { type ColorName, sizes, spacing } from '@/constants/theme';
 import { useColors } from '@/hooks/useColors';
 
 import { AppText } from './AppText';
-import { Card } from './Card';
-import { Divider } from './Divider';
 import { Icon } from './Icon';
 import { Row } from './Layout';
 import { Touchable } from './Touchable';
@@ -46,20 +43,6 @@ export function ListRow({ label, labelColor, value, destination, isBusy, onPress
   );
 }
 
-/** A card with a divider between its children. */
-export function ListGroup({ children }: { children: ReactNode }) {
-  return (
-    <Card style={styles.group}>
-      {Children.toArray(children).map((child, index) => (
-        <Fragment key={index}>
-          {index > 0 && <Divider />}
-          {child}
-        </Fragment>
-      ))}
-    </Card>
-  );
-}
-
 export const listRowStyle = {
   minHeight: sizes.button,
   flexDirection: 'row',
@@ -67,7 +50,3 @@ export const listRowStyle = {
   gap: spacing.sm,
   paddingVertical: spacing.sm,
 } as const;
-
-const styles = StyleSheet.create({
-  group: { gap: 0, paddingVertical: 0, borderRadius: radii.control },
-});

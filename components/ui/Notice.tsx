@@ -2,14 +2,14 @@ import type { LucideIcon } from 'lucide-react-native';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { StyleSheet } from 'react-native';
 
-import { radii, sizes, spacing, type Tone, tones } from '@/constants/theme';
+import { radii, spacing, type Tone, tones } from '@/constants/theme';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useColors } from '@/hooks/useColors';
 
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Column, Row } from './Layout';
-import { Touchable } from './Touchable';
+import { Touchable, touchTargetStyle } from './Touchable';
 
 interface NoticeProps {
   message: string;
@@ -49,6 +49,6 @@ export function Notice({ message, icon = CircleAlert, tone = 'warning', link }: 
 
 const styles = StyleSheet.create({
   notice: { padding: spacing.md, borderRadius: radii.field },
-  link: { minHeight: sizes.touchTarget, justifyContent: 'center', marginVertical: -11 },
+  link: { ...touchTargetStyle, marginVertical: -11 },
   linkLabel: { textDecorationLine: 'underline' },
 });

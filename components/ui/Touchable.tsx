@@ -1,6 +1,6 @@
 import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
 
-import { motion } from '@/constants/theme';
+import { motion, sizes } from '@/constants/theme';
 
 interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'> {
   /** What a screen reader announces. */
@@ -21,3 +21,10 @@ export function Touchable({ label, onPress, style, ...pressableProps }: Touchabl
     />
   );
 }
+
+/** Centres a control that is drawn smaller than 44 pt inside a full-size target. */
+export const touchTargetStyle: ViewStyle = {
+  minWidth: sizes.touchTarget,
+  minHeight: sizes.touchTarget,
+  justifyContent: 'center',
+};

@@ -1,6 +1,5 @@
+import { createListenerSet } from '@/domain/listenerSet';
 import type { AppLifecycle } from '@/services/appLifecycle';
-
-import { createListenerSet } from './listenerSet';
 
 export interface FakeAppLifecycle extends AppLifecycle {
   emitState(isActive: boolean): void;

@@ -1,12 +1,6 @@
-import type {
-  Billing,
-  BillingError,
-  EntitlementChange,
-  ProductResult,
-  PurchaseResult,
-} from '@/services/billing';
-
-import { createListenerSet } from './listenerSet';
+import { createListenerSet } from '@/domain/listenerSet';
+import type { Billing, EntitlementChange, ProductResult, PurchaseResult } from '@/services/billing';
+import type { BillingError } from '@/services/billingErrors';
 
 export const FAKE_PURCHASE_TOKEN = 'fake-purchase-token';
 

@@ -1,6 +1,5 @@
+import { createListenerSet } from '@/domain/listenerSet';
 import type { NetworkStatus } from '@/services/networkStatus';
-
-import { createListenerSet } from './listenerSet';
 
 export interface FakeNetworkStatus extends NetworkStatus {
   isOnline(): boolean;

@@ -1,8 +1,7 @@
+import { createListenerSet } from '@/domain/listenerSet';
 import type { LocalDate } from '@/domain/localDate';
 import type { ReminderSlot } from '@/domain/settings';
 import type { NotificationPermission, Notifier } from '@/services/notifier';
-
-import { createListenerSet } from './listenerSet';
 
 export interface RecordedReminder {
   date: LocalDate;

@@ -1,10 +1,12 @@
-import { encodePng } from './encodePng';
+import { PNG } from 'pngjs';
+
 import type { ImageName } from './shopCatalog';
 
 /** Wider than a stored photo, so that an import has to resize it. */
 const IMAGE_SIZE = 1000;
 /** Shapes use coordinates from 0 to this value. */
 const CANVAS_SIZE = 100;
+const OPAQUE_ALPHA = 0xff;
 const BACKGROUND_COLOR = 0xf3ece1;
 
 interface Shape {
@@ -63,10 +65,16 @@ const imageCache = new Map<string, Uint8Array>();
 
 function drawImage(shapes: Shape[]): Uint8Array {
   const scale = CANVAS_SIZE / IMAGE_SIZE;
-  return encodePng(IMAGE_SIZE, (x, y) => {
-    const frontShape = shapes.find((shape) => shape.containsPoint(x * scale, y * scale));
-    return frontShape?.color ?? BACKGROUND_COLOR;
-  });
+  const image = new PNG({ width: IMAGE_SIZE, height: IMAGE_SIZE });
+  image.data.fill(OPAQUE_ALPHA);
+  for (let y = 0; y < IMAGE_SIZE; y += 1) {
+    for (let x = 0; x < IMAGE_SIZE; x += 1) {
+      const frontShape = shapes.find((shape) => shape.containsPoint(x * scale, y * scale));
+      // Each pixel is four bytes: RGB, then alpha.
+      image.data.writeUIntBE(frontShape?.color ?? BACKGROUND_COLOR, 4 * (y * IMAGE_SIZE + x), 3);
+    }
+  }
+  return PNG.sync.write(image);
 }
 
 /** Returns the PNG at `path`, or null if the shop has none. */

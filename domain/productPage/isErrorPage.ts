@@ -2,7 +2,7 @@ import type { Page } from './scanPage';
 import { splitWords } from './text';
 
 // Phrases are lower-case words without punctuation, as `splitWords` returns them.
-const BOT_WALL_PHRASES = [
+const BOT_DETECTION_PHRASES = [
   'just a moment|one moment|attention required|one more step|checking your browser',
   'access (?:to this page has been )?(?:denied|blocked|restricted)|forbidden|unauthorized',
   'you have been blocked|request (?:blocked|rejected|unsuccessful)|too many requests',
@@ -26,14 +26,14 @@ const ERROR_PHRASES = [
 const STATUS =
   '(?:(?:http )?(?:error|erreur) )?(?:40[0-9]|410|429|50[0-4])(?: error)?|error|erreur';
 const INTERJECTION = '(?:oops|oups|whoops|(?:we re )?sorry|désolée?|please) ';
-const PHRASE = [...BOT_WALL_PHRASES, ...ERROR_PHRASES].join('|');
+const PHRASE = [...BOT_DETECTION_PHRASES, ...ERROR_PHRASES].join('|');
 const ERROR_MESSAGE = new RegExp(
   `^(?:${INTERJECTION})?(?:(?:${STATUS}) )?(?:${PHRASE})(?: (?:${STATUS}|please))?$`,
 );
 const BARE_STATUS = new RegExp(`^(?:${INTERJECTION})?(?:${STATUS})(?: page)?$`);
 const TITLE_SEPARATOR = /\|| [-–—·] /;
 
-const CHALLENGE_MARKUP = new RegExp(
+const BOT_DETECTION_MARKUP = new RegExp(
   [
     '_cf_chl_opt|cf-error-details|cf-browser-verification', // Cloudflare
     'errors\\.edgesuite\\.net|sec-if-cpt-container|bm-verify', // Akamai
@@ -43,11 +43,11 @@ const CHALLENGE_MARKUP = new RegExp(
     'Incapsula incident', // Imperva
   ].join('|'),
 );
-// Full pages can mention a challenge in their scripts, so the markup counts on short pages only.
-const MAX_CHALLENGE_TEXT_LENGTH = 1500;
+// Full pages can include this markup in their scripts, so it counts on short pages only.
+const MAX_BOT_DETECTION_TEXT_LENGTH = 1500;
 
 /**
- * True if the page looks like a bot wall or an error page. A message must fill a whole segment of
+ * True if the page is a bot detection or error page. A message must fill a whole segment of
  * one of `titles`, and a bare status a whole title, so "Error 404 T-shirt" does not count.
  */
 export function isErrorPage(page: Page, titles: string[]): boolean {
@@ -55,6 +55,6 @@ export function isErrorPage(page: Page, titles: string[]): boolean {
   return (
     segments.some((segment) => ERROR_MESSAGE.test(splitWords(segment).join(' '))) ||
     titles.some((title) => BARE_STATUS.test(splitWords(title).join(' '))) ||
-    (page.text.length <= MAX_CHALLENGE_TEXT_LENGTH && CHALLENGE_MARKUP.test(page.html))
+    (page.text.length <= MAX_BOT_DETECTION_TEXT_LENGTH && BOT_DETECTION_MARKUP.test(page.html))
   );
 }

@@ -30,7 +30,7 @@ export interface ProductDetails {
 
 /**
  * Extracts the product from `html`. `pageUrl` is the page's address after redirects. Returns an
- * empty object for a bot wall or an error page, and never throws.
+ * empty object for a bot detection or error page, and never throws.
  */
 export function parseProductPage(html: string, pageUrl: string): ProductDetails {
   const page = scanPage(html.slice(0, MAX_PARSED_HTML_LENGTH), parseHttpUrl(pageUrl));

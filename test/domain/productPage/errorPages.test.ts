@@ -2,7 +2,7 @@ import { buildJsonLd, buildMetaTags, buildProduct, parsePage } from './pageBuild
 
 const IMAGE_TAG = buildMetaTags({ 'og:image': '/storefront.jpg' });
 
-describe('bot walls and error pages', () => {
+describe('bot detection and error pages', () => {
   test.each([
     'Just a moment...',
     'Un instant…',
