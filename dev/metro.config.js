@@ -11,6 +11,8 @@ config.transformer.getTransformOptions = rootConfig.transformer.getTransformOpti
 
 // The app's source is outside this project. Unwatched, its edits would need a restart.
 config.watchFolders.push(path.resolve(__dirname, '..'));
+// Each file that Playwright writes would otherwise trigger a refresh.
+config.resolver.blockList.push(/[\\/](screenshots|test-results)[\\/]/);
 
 // expo-sqlite loads SQLite as a WebAssembly asset in the browser.
 config.resolver.assetExts.push('wasm');

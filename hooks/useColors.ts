@@ -1,8 +1,9 @@
-import { useColorScheme } from 'react-native';
+import { use } from 'react';
 
-import { type Colors, palettes } from '@/constants/theme';
+import type { Colors } from '@/constants/theme';
+import { ColorsContext } from '@/contexts/ColorsContext';
 
 /** Returns the palette for the system appearance. */
 export function useColors(): Colors {
-  return useColorScheme() === 'dark' ? palettes.dark : palettes.light;
+  return use(ColorsContext);
 }

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
-import { ScreenTitle } from '@/components/ui/Headings';
+import { HeaderTitle } from '@/components/ui/Headings';
 import { Icon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Layout';
 import { ListGroup } from '@/components/ui/ListGroup';
@@ -47,7 +47,12 @@ export function BackupScreen() {
 
   return (
     <Screen
-      header={<BackButton />}
+      header={
+        <>
+          <BackButton />
+          <HeaderTitle title={t('title')} />
+        </>
+      }
       footer={
         <>
           {!isConfirming && <TaskStatus state={state} />}
@@ -55,7 +60,6 @@ export function BackupScreen() {
         </>
       }
     >
-      <ScreenTitle title={t('title')} />
       <DataSummaryCard />
       <ListGroup>
         {secondaryTasks.map((task) => (

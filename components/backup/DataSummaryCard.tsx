@@ -34,8 +34,14 @@ export function DataSummaryCard() {
           <>
             <StackingRow align="flex-start">
               <LabelledCount label={t('summary.running')} count={runningChallenges.length} />
-              <LabelledCount label={t('summary.finished')} count={finishedChallenges.length} />
-              <LabelledCount label={t('summary.photos')} count={photoCount} />
+              <LabelledCount
+                label={t('summary.finished', { count: finishedChallenges.length })}
+                count={finishedChallenges.length}
+              />
+              <LabelledCount
+                label={t('summary.photos', { count: photoCount })}
+                count={photoCount}
+              />
             </StackingRow>
             <Divider color="accentBorder" />
           </>

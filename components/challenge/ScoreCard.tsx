@@ -39,7 +39,7 @@ export function ScoreCard({ challenge: { checkIns } }: ChallengeProps) {
           <AppText variant="caption">{t(`score.trend.${trend}`)}</AppText>
         </Row>
       )}
-      {checkIns.length > 0 && (
+      {score !== null && (
         <>
           <Sparkline
             answers={checkIns}

@@ -1,48 +1,47 @@
-import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import type { ChallengeProps } from '@/components/challenge/ChallengeLoader';
 import { useAnswerSummary } from '@/components/challenge/useAnswerSummary';
 import { AnswerChart } from '@/components/charts/AnswerChart';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
-import { Divider } from '@/components/ui/Divider';
+import { DividedList } from '@/components/ui/DividedList';
 import { Row } from '@/components/ui/Layout';
 import { sizes, spacing } from '@/constants/theme';
-import { type ChallengeDay, listChallengeDays } from '@/domain/challengeProgress';
+import { listChallengeDays } from '@/domain/challengeProgress';
+import { listTimelineEntries, type TimelineEntry } from '@/domain/timeline';
 import { useToday } from '@/hooks/useToday';
 
 export function AnswersCard({ challenge }: ChallengeProps) {
   const { t } = useTranslation('challengeDetail');
   const answerSummary = useAnswerSummary(challenge.checkIns);
   const days = listChallengeDays(challenge, useToday());
-  const timelineDays = days.filter((day) => day.state !== 'upcoming').reverse();
 
   return (
     <Card style={styles.card}>
       <AppText variant="overline">{t('timeline.label')}</AppText>
       <AnswerChart days={days} height={48} label={answerSummary} />
-      <View>
-        {timelineDays.map((day, index) => (
-          <Fragment key={day.dayIndex}>
-            {index > 0 && <Divider />}
-            <TimelineRow day={day} />
-          </Fragment>
+      <DividedList>
+        {listTimelineEntries(days).map((entry) => (
+          <TimelineRow key={entry.dayIndex} entry={entry} />
         ))}
-      </View>
+      </DividedList>
     </Card>
   );
 }
 
-function TimelineRow({ day: { dayIndex, state, desire, note } }: { day: ChallengeDay }) {
+function TimelineRow({ entry }: { entry: TimelineEntry }) {
+  const { firstDayIndex, dayIndex, state, desire, note } = entry;
   const { t } = useTranslation(['challengeDetail', 'challenge']);
   const isUnanswered = state === 'missed' || state === 'due';
   return (
     <Row accessible style={styles.row}>
       <Row isFlexible isWrapping>
         <AppText variant="bodyStrong" color={state === 'missed' ? 'textTertiary' : 'textPrimary'}>
-          {t('challenge:day', { dayIndex })}
+          {firstDayIndex < dayIndex
+            ? t('timeline.dayRange', { firstDayIndex, dayIndex })
+            : t('challenge:day', { dayIndex })}
         </AppText>
         <AppText variant="caption" color={isUnanswered ? 'textTertiary' : 'textSecondary'}>
           {isUnanswered ? t(`timeline.${state}`) : note}

@@ -17,6 +17,7 @@ export function ItemHeader({ challenge }: ChallengeProps) {
   const { t } = useTranslation('challengeDetail');
   const { formatDate, formatPrice } = useFormatters();
   const today = useToday();
+  const isTitleLong = title.length > MAX_LARGE_TITLE_LENGTH;
 
   function describeSchedule(): string {
     if (!isRunningStatus(status))
@@ -26,13 +27,10 @@ export function ItemHeader({ challenge }: ChallengeProps) {
   }
 
   return (
-    <Row>
+    <Row align={isTitleLong ? 'flex-start' : 'center'}>
       <ItemPhoto fileName={photoFileName} size={64} />
       <Column gap="none" isFlexible>
-        <AppText
-          role="heading"
-          variant={title.length > MAX_LARGE_TITLE_LENGTH ? 'figure' : 'heading'}
-        >
+        <AppText role="heading" variant={isTitleLong ? 'figure' : 'heading'}>
           {title}
         </AppText>
         <AppText variant="caption">

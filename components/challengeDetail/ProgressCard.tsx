@@ -30,6 +30,18 @@ export function ProgressCard({ challenge }: ChallengeProps) {
   ].join(', ');
   const desireRange = { count, first: checkIns[0]?.desire, last: checkIns.at(-1)?.desire };
 
+  // A streak of 0 is never shown.
+  function getProgressFigure() {
+    if (streak > 0)
+      return { label: t('progress.streak'), value: t('progress.days', { count: streak }) };
+    if (dayIndex === 1)
+      return { label: t('progress.remaining'), value: `${CHALLENGE_DAY_COUNT - 1}` };
+    return {
+      label: t('progress.answered'),
+      value: t('progress.answeredRatio', { answerCount: count, dayIndex }),
+    };
+  }
+
   return (
     <Card>
       <StackingRow gap="screen">
@@ -45,14 +57,7 @@ export function ProgressCard({ challenge }: ChallengeProps) {
           </DayRing>
         </View>
         <Column style={{ flexShrink: 1 }}>
-          {streak > 0 ? (
-            <Figure label={t('progress.streak')} value={t('progress.days', { count: streak })} />
-          ) : (
-            <Figure
-              label={t('progress.answered')}
-              value={t('progress.answeredRatio', { answerCount: count, dayIndex })}
-            />
-          )}
+          <Figure {...getProgressFigure()} />
           <Figure
             label={t('progress.desire')}
             value={count > 0 ? t('progress.desireRange', desireRange) : t('challenge:noAnswers')}

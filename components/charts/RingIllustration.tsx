@@ -7,7 +7,9 @@ import { CHALLENGE_DAY_COUNT } from '@/domain/challenge';
 import { DayRing, type RingDay } from './DayRing';
 
 const ILLUSTRATED_DAY_INDEX = 8;
-const MAX_SIZE = 136;
+const SIZE = 136;
+/** Below this, the picture would push the empty state's button off the screen. */
+const MIN_WINDOW_HEIGHT = 660;
 
 const ILLUSTRATED_DAYS = Array.from({ length: CHALLENGE_DAY_COUNT }, (_, offset): RingDay => ({
   dayIndex: offset + 1,
@@ -17,10 +19,10 @@ const ILLUSTRATED_DAYS = Array.from({ length: CHALLENGE_DAY_COUNT }, (_, offset)
 
 /** The picture of an empty state: a decorative day ring around `icon`. */
 export function RingIllustration({ icon }: { icon: LucideIcon }) {
-  const size = Math.min(Math.round(useWindowDimensions().height / 6), MAX_SIZE);
+  if (useWindowDimensions().height < MIN_WINDOW_HEIGHT) return null;
   return (
-    <DayRing days={ILLUSTRATED_DAYS} size={size}>
-      <Icon icon={icon} size={size * 0.28} strokeWidth={1.25} />
+    <DayRing days={ILLUSTRATED_DAYS} size={SIZE}>
+      <Icon icon={icon} size={38} strokeWidth={1.25} />
     </DayRing>
   );
 }

@@ -11,6 +11,7 @@ import { Amount } from '@/components/ui/Amount';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
+import { HeaderTitle } from '@/components/ui/Headings';
 import { Column, Row, StackingRow } from '@/components/ui/Layout';
 import { BackButton } from '@/components/ui/NavigationButtons';
 import { SaveErrorNotice } from '@/components/ui/SaveErrorNotice';
@@ -58,8 +59,9 @@ export function DecisionScreen({ challenge }: ChallengeProps) {
       header={
         <>
           <BackButton />
-          <AppText role="heading" variant="title">
-            {t('title')}
+          <HeaderTitle title={t('title')} />
+          <AppText variant="caption" align="right" numberOfLines={2} isFlexible>
+            {title}
           </AppText>
         </>
       }

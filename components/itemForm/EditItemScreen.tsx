@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { shallow } from 'zustand/shallow';
 
 import type { ChallengeProps } from '@/components/challenge/ChallengeLoader';
-import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { DiscardSheet } from '@/components/ui/DiscardSheet';
+import { HeaderTitle } from '@/components/ui/Headings';
 import { CloseButton } from '@/components/ui/NavigationButtons';
 import { SaveErrorNotice } from '@/components/ui/SaveErrorNotice';
 import { Screen } from '@/components/ui/Screen';
@@ -45,9 +45,7 @@ export function EditItemScreen({ challenge }: ChallengeProps) {
       header={
         <>
           <CloseButton />
-          <AppText role="heading" variant="title">
-            {t('editTitle')}
-          </AppText>
+          <HeaderTitle title={t('editTitle')} />
         </>
       }
       footer={

@@ -16,12 +16,7 @@ export function ImportResultNotice({ progress }: { progress: ImportProgress }) {
     case 'incomplete': {
       const { errorCode, pageCurrency } = progress;
       const cause = errorCode && t(`errors.${errorCode}`, { currency: pageCurrency });
-      return (
-        <>
-          <Notice message={t('incomplete')} />
-          {cause && <Notice message={cause} icon={Info} tone="neutral" />}
-        </>
-      );
+      return <Notice message={t('incomplete')} detail={cause} />;
     }
     default:
       return null;

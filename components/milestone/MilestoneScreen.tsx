@@ -36,7 +36,10 @@ export function MilestoneScreen({ challenge }: ChallengeProps) {
   return <MilestoneNote challenge={challenge} day={day} />;
 }
 
-function MilestoneNote({ challenge: { id, reason }, day }: ChallengeProps & { day: MilestoneDay }) {
+function MilestoneNote({
+  challenge: { id, title, reason },
+  day,
+}: ChallengeProps & { day: MilestoneDay }) {
   const { t } = useTranslation('milestones');
   const { logger } = useServices();
   const markMilestoneViewed = useChallengeStore((state) => state.markMilestoneViewed);
@@ -69,6 +72,7 @@ function MilestoneNote({ challenge: { id, reason }, day }: ChallengeProps & { da
             {t('reason')}
           </AppText>
           <ReasonQuote reason={reason} />
+          <AppText variant="caption">{title}</AppText>
         </Card>
       </Column>
     </Screen>

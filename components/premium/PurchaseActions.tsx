@@ -38,7 +38,7 @@ export function PurchaseActions() {
         <Button
           label={t('buy', { price: product.displayPrice })}
           isBusy={runningAction === 'buy'}
-          isDisabled={runningAction === 'restore'}
+          isDisabled={runningAction === 'restore' || purchaseRequest.state.status === 'pending'}
           onPress={() => startAction('buy')}
         />
       )}

@@ -13,7 +13,7 @@ import { RateHeader } from './RateHeader';
 const SEGMENTS = [
   { status: 'skipped', color: 'accent' },
   { status: 'bought', color: 'chartNeutral' },
-  { status: 'gave_in', color: 'border' },
+  { status: 'gave_in', color: 'chartFaint' },
 ] as const;
 
 export function HoldRateCard({ outcomes }: { outcomes: OutcomeSummary }) {

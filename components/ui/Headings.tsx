@@ -8,11 +8,18 @@ import { Column } from './Layout';
 export function ScreenTitle({ title, subtitle }: { title: string; subtitle?: string }) {
   return (
     <Column gap="none" style={styles.heading}>
-      <AppText role="heading" variant="title">
-        {title}
-      </AppText>
+      <HeaderTitle title={title} />
       {subtitle !== undefined && <AppText variant="overline">{subtitle}</AppText>}
     </Column>
+  );
+}
+
+/** The title beside the button of a screen's header. */
+export function HeaderTitle({ title }: { title: string }) {
+  return (
+    <AppText role="heading" variant="title">
+      {title}
+    </AppText>
   );
 }
 

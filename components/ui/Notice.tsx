@@ -13,16 +13,24 @@ import { Touchable, touchTargetStyle } from './Touchable';
 
 interface NoticeProps {
   message: string;
+  /** A second sentence, on its own line. */
+  detail?: string;
   icon?: LucideIcon;
   tone?: Tone;
   link?: { label: string; onPress(): void };
 }
 
 /** An inline message. Screen readers announce it when it appears. */
-export function Notice({ message, icon = CircleAlert, tone = 'warning', link }: NoticeProps) {
+export function Notice({
+  message,
+  detail,
+  icon = CircleAlert,
+  tone = 'warning',
+  link,
+}: NoticeProps) {
   const colors = useColors();
   const { background, foreground } = tones[tone];
-  useAnnouncement(message);
+  useAnnouncement(detail ? `${message}\n${detail}` : message);
 
   return (
     <Row
@@ -32,9 +40,14 @@ export function Notice({ message, icon = CircleAlert, tone = 'warning', link }: 
     >
       <Icon icon={icon} color={foreground} />
       <Column gap="none" isFlexible>
-        <AppText variant="caption" color={foreground}>
+        <AppText variant={detail ? 'captionStrong' : 'caption'} color={foreground}>
           {message}
         </AppText>
+        {detail !== undefined && (
+          <AppText variant="caption" color={foreground}>
+            {detail}
+          </AppText>
+        )}
         {link && (
           <Touchable role="link" label={link.label} onPress={link.onPress} style={styles.link}>
             <AppText variant="captionStrong" color={foreground} style={styles.linkLabel}>

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -29,6 +29,11 @@ export function Screen({
 }: ScreenProps) {
   const colors = useColors();
   const insets = useSafeAreaInsets();
+  const [viewportHeight, setViewportHeight] = useState(Infinity);
+  const [contentHeight, setContentHeight] = useState(0);
+  // The line above the footer shows that more content lies below it.
+  const borderColor =
+    Math.round(contentHeight - viewportHeight) > 0 ? colors.border : 'transparent';
   const contentBottomPadding = footer ? spacing.md : insets.bottom + spacing.xl;
 
   return (
@@ -38,6 +43,8 @@ export function Screen({
         {isScrollable ? (
           <ScrollView
             keyboardShouldPersistTaps="handled"
+            onLayout={({ nativeEvent }) => setViewportHeight(nativeEvent.layout.height)}
+            onContentSizeChange={(_, height) => setContentHeight(height)}
             contentContainerStyle={[styles.content, { paddingBottom: contentBottomPadding }]}
           >
             {children}
@@ -51,7 +58,10 @@ export function Screen({
         </View>
       </View>
       {footer && (
-        <Column gap="sm" style={[styles.footer, { paddingBottom: insets.bottom + spacing.md }]}>
+        <Column
+          gap="sm"
+          style={[styles.footer, { paddingBottom: insets.bottom + spacing.md, borderColor }]}
+        >
           {footer}
         </Column>
       )}
@@ -69,5 +79,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.screen,
   },
   overlay: { position: 'absolute', right: 0, bottom: 0, left: 0, pointerEvents: 'box-none' },
-  footer: { paddingTop: spacing.sm, paddingHorizontal: spacing.screen },
+  footer: { borderTopWidth: 1, paddingTop: spacing.md, paddingHorizontal: spacing.screen },
 });

@@ -69,5 +69,10 @@ const useStyles = createStyleHook((colors) => ({
     justifyContent: 'center',
     borderRadius: radii.control,
   },
-  selected: { backgroundColor: colors.surface, boxShadow: shadows.control },
+  selected: {
+    borderWidth: 1,
+    borderColor: colors.accent,
+    backgroundColor: colors.surface,
+    boxShadow: shadows.control,
+  },
 }));

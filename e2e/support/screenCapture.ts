@@ -24,7 +24,7 @@ export async function saveScreenshots(page: Page, screenName: string, language: 
       await waitForAnimations(page);
       await page.screenshot({
         path: `screenshots/${language}-${colorScheme}-${viewport.width}/${screenName}.png`,
-        style: '[aria-label="Dev panel"] { display: none !important }',
+        style: '[aria-label="Dev panel"], .__expo_fast_refresh { display: none !important }',
       });
     }
   }

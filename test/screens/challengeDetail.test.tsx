@@ -25,6 +25,12 @@ describe('a running challenge', () => {
     expect(screen.getAllByText('No answer')).toHaveLength(1);
   });
 
+  test('consecutive missed days share one row', async () => {
+    await openDetail({ startedDaysAgo: 9, desires: [8] });
+
+    expect(screen.getByText('Days 2 to 9')).toBeOnTheScreen();
+  });
+
   test('the product link opens outside the app', async () => {
     const { externalLinks } = await openDetail({ sourceUrl: 'https://www.shop.example/p/1' });
 
