@@ -2,7 +2,7 @@ export const SHOP_ORIGIN = 'https://shop.example';
 /** The path under which the dev server serves the shop. */
 export const SHOP_MOUNT_PATH = '/_shop';
 
-export type ImageName = 'headphones' | 'lamp' | 'casserole' | 'camera';
+type ImageName = 'headphones' | 'lamp' | 'casserole' | 'camera';
 
 export interface ShopProduct {
   name: string;

@@ -81,7 +81,7 @@ test.each([
     zipEntries([...ENTRIES, ...renameEntries((name) => `older/${name}`)]),
   ],
   ['version 2', 'newer_version', editJsonEntry(MANIFEST_ENTRY, { version: 2, settings: [] })],
-  ['a changed byte in a photo', 'corrupted', invertByte(FIXTURE.indexOf('JFIF'))],
+  ['a changed byte in a photo', 'corrupted', invertByte(FIXTURE.indexOf('WEBP'))],
   [
     'a changed digit in a price',
     'corrupted',
