@@ -17,18 +17,26 @@ const MS_PER_HOUR = 3_600_000;
 // Constructing an `Intl.DateTimeFormat` costs far more than calling it.
 const formattersByTimeZone = new Map<string, Intl.DateTimeFormat>();
 
+const DATE_TIME_OPTIONS: Intl.DateTimeFormatOptions = {
+  year: 'numeric',
+  month: '2-digit',
+  day: '2-digit',
+  hour: '2-digit',
+  minute: '2-digit',
+  hourCycle: 'h23',
+};
+
+function createFormatter(timeZone: string): Intl.DateTimeFormat {
+  try {
+    return new Intl.DateTimeFormat('en-US', { ...DATE_TIME_OPTIONS, timeZone });
+  } catch {
+    // `timeZone` is the device's, but Hermes rejects some ids that a device can report.
+    return new Intl.DateTimeFormat('en-US', DATE_TIME_OPTIONS);
+  }
+}
+
 function getFormatter(timeZone: string): Intl.DateTimeFormat {
-  const formatter =
-    formattersByTimeZone.get(timeZone) ??
-    new Intl.DateTimeFormat('en-US', {
-      timeZone,
-      year: 'numeric',
-      month: '2-digit',
-      day: '2-digit',
-      hour: '2-digit',
-      minute: '2-digit',
-      hourCycle: 'h23',
-    });
+  const formatter = formattersByTimeZone.get(timeZone) ?? createFormatter(timeZone);
   formattersByTimeZone.set(timeZone, formatter);
   return formatter;
 }

@@ -32,3 +32,7 @@ test.each([
 
   expect(calculateMsUntilNextDate(currentTime)).toBe(expectedHourCount * 3_600_000);
 });
+
+test('a zone id that Intl rejects uses the default zone', () => {
+  expect(getLocalDate(new Date(2027, 0, 8, 23), 'Unknown/Zone')).toBe('2027-01-08');
+});
