@@ -42,6 +42,8 @@ export function Screen({
       <View style={styles.flexible}>
         {isScrollable ? (
           <ScrollView
+            // Lets a hardware keyboard scroll content that has no control.
+            tabIndex={0}
             keyboardShouldPersistTaps="handled"
             onLayout={({ nativeEvent }) => setViewportHeight(nativeEvent.layout.height)}
             onContentSizeChange={(_, height) => setContentHeight(height)}

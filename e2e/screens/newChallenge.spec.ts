@@ -43,3 +43,11 @@ test('New Challenge errors', async ({ app }) => {
   await app.pressButton(t('actions.close'));
   await app.captureScreen('new-discard');
 });
+
+test('a share during a draft', async ({ app }) => {
+  await app.pressButton(app.t('home:startChallenge'));
+  await app.fillField(app.t('itemForm:title.label'), 'Brass desk lamp');
+  await app.runDevAction('/complete');
+  await app.waitForText(app.t('newChallenge:replaceDraft.title'));
+  await app.captureScreen('new-replace-draft');
+});

@@ -3,7 +3,6 @@ import { test } from '../support/fixtures';
 const DEV_ACTIONS_BY_RESULT = {
   cancelled: 'Purchase is cancelled',
   failed: 'Purchase fails',
-  pending: 'Purchase is pending',
 };
 
 test('Premium purchase', async ({ app }) => {
@@ -26,13 +25,22 @@ test('Premium purchase', async ({ app }) => {
   await app.captureScreen('premium-buying');
   await app.waitForText(t('premium:results.timed_out'));
   await app.captureScreen('premium-timed-out');
+
+  await app.runDevAction('Purchase is pending');
+  await app.runDevAction('Complete deferred calls');
+  await app.waitForText(t('premium:results.pending'));
+  await app.captureScreen('premium-pending');
 });
 
 test('Premium status', async ({ app }) => {
   const { t } = app;
-  await app.runDevAction('Store unavailable');
+  await app.runDevAction('Price is deferred');
   await app.pressControl('tab', t('tabs.settings'));
   await app.pressButton(t('premium:status.label'));
+  await app.captureScreen('premium-loading-price');
+
+  await app.runDevAction('Store unavailable');
+  await app.runDevAction('Complete deferred calls');
   await app.waitForText(t('premium:results.store_unavailable'));
   await app.captureScreen('premium-store-unavailable');
 
