@@ -1,8 +1,20 @@
 import { useState } from 'react';
 import { Pressable, ScrollView, StyleSheet, Text, View } from 'react-native';
 
-import { fakes } from '../devServices';
+import { devServices, fakes } from '../devServices';
 import { DEV_SECTIONS } from './devSections';
+
+function waitForDatabase(): Promise<void> {
+  return devServices.database.runQuery((connection) => connection.execAsync('PRAGMA user_version'));
+}
+
+/** Emits a foreground event, on which the app re-reads the clock, the data and the permissions. */
+async function refreshApp(): Promise<void> {
+  fakes.appLifecycle.emitState(true);
+  // The app runs a transaction and then a query. Each wait is queued behind one of them.
+  await waitForDatabase();
+  await waitForDatabase();
+}
 
 /** A tab inside the screen margin, where it covers no control. It opens the list of dev actions. */
 export function DevPanel() {
@@ -10,8 +22,7 @@ export function DevPanel() {
 
   async function runAction(action: () => unknown): Promise<void> {
     await action();
-    // The app re-reads the clock, the database and the permissions on foreground.
-    fakes.appLifecycle.emitState(true);
+    await refreshApp();
     setIsOpen(false);
   }
 
