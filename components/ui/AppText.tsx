@@ -11,7 +11,7 @@ interface AppTextProps extends TextProps {
   isFlexible?: boolean;
 }
 
-const LARGE_SERIF_VARIANTS: readonly TextVariant[] = ['display', 'hero', 'title'];
+const LARGE_SERIF_VARIANTS: readonly TextVariant[] = ['display', 'hero', 'title', 'heading'];
 
 const DEFAULT_COLORS: Partial<Record<TextVariant, ColorName>> = {
   caption: 'textSecondary',
