@@ -32,6 +32,7 @@ export function rebuildReminders(
       ? addDays(preservedDate, 1)
       : getFirstReminderDate(reminderSlot, currentTime);
     const t = i18n.getFixedT(language, 'reminders');
+    const title = t('notification.title');
 
     await notifier.scheduleDailyReminders(
       reminderSlot,
@@ -39,8 +40,7 @@ export function rebuildReminders(
       {
         timeZone: currentTime.timeZone,
         channelName: t('title'),
-        createContent: (count) => ({
-          title: t('notification.title'),
+        createContent: (count) => ({ title,
           body: t('notification.body', { count }),
         }),
         preservedDate,
