@@ -40,9 +40,7 @@ export function rebuildReminders(
       {
         timeZone: currentTime.timeZone,
         channelName: t('title'),
-        createContent: (count) => ({ title,
-          body: t('notification.body', { count }),
-        }),
+        createContent: (count) => ({ title, body: t('notification.body', { count }) }),
         preservedDate,
       },
     );
