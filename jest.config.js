@@ -31,6 +31,8 @@ function createPlatformProject(platform) {
 
 module.exports = {
   testTimeout: 120_000,
+  // Each screen test file loads the whole app, and a worker's heap grows with every file.
+  workerIdleMemoryLimit: '800MB',
   projects: [
     {
       displayName: 'node',
