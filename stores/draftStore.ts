@@ -10,7 +10,7 @@ export interface DraftState {
   stepIndex: number;
   updateDraft(changes: Partial<ChallengeDraft>): void;
   setStepIndex(stepIndex: number): void;
-  resetDraft(initialValues?: Partial<ChallengeDraft>): void;
+  resetDraft(): void;
 }
 
 export function createDraftStore(settings: StoreApi<SettingsState>) {
@@ -23,8 +23,7 @@ export function createDraftStore(settings: StoreApi<SettingsState>) {
     stepIndex: 0,
     updateDraft: (changes) => set({ draft: { ...get().draft, ...changes } }),
     setStepIndex: (stepIndex) => set({ stepIndex }),
-    resetDraft: (initialValues) =>
-      set({ draft: { ...createDefaultDraft(), ...initialValues }, stepIndex: 0 }),
+    resetDraft: () => set({ draft: createDefaultDraft(), stepIndex: 0 }),
   }));
 
   settings.subscribe(({ settings: { defaultCurrency } }, previousState) => {

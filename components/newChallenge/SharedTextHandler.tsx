@@ -11,12 +11,14 @@ import { useSheetState } from '@/hooks/useSheetState';
 export function SharedTextHandler() {
   const { t } = useTranslation('newChallenge');
   const { text } = useLocalSearchParams<{ text?: string }>();
-  const { draft, resetDraft } = useDraftStore((state) => state);
+  const { draft, resetDraft, updateDraft } = useDraftStore((state) => state);
   const { openSheet, sheetProps } = useSheetState();
   const sharedTextRef = useRef('');
 
   function replaceDraft(): void {
-    resetDraft(parseSharedText(sharedTextRef.current));
+    // Emptying the draft first ends its import, even if the shared link is the same.
+    resetDraft();
+    updateDraft(parseSharedText(sharedTextRef.current));
   }
 
   const receiveText = useEffectEvent((sharedText: string) => {

@@ -91,6 +91,18 @@ test('a share replaces an open check-in', async () => {
   expect(screen).toHavePathname('/');
 });
 
+test('sharing an imported link again clears the import result', async () => {
+  const path = 'challenge/new?text=https://shop.example/complete';
+  await renderApp({ isPremium: true, url: `/${path}` });
+  await pressButton('Import');
+  expect(screen.getByText(/^Imported/)).toBeOnTheScreen();
+
+  await openUrl(`unbought://${path}`);
+  await pressButton('Replace my draft');
+
+  expect(screen.queryByText(/^Imported/)).toBeNull();
+});
+
 describe('with a started draft', () => {
   beforeEach(async () => {
     await renderApp({ url: '/challenge/new' });
