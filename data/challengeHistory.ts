@@ -1,4 +1,5 @@
 import type { Challenge, ChallengeWithHistory } from '@/domain/challenge';
+import { groupByChallenge } from '@/domain/groupByChallenge';
 
 import { findChallenge, listRunningChallenges } from './challengeRepository';
 import { listCheckIns } from './checkInRepository';
@@ -9,20 +10,14 @@ async function attachHistory(
   connection: SqlConnection,
   challenges: readonly Challenge[],
 ): Promise<ChallengeWithHistory[]> {
-  const challengesById = new Map<string, ChallengeWithHistory>(
-    challenges.map((challenge) => [
-      challenge.id,
-      { ...challenge, checkIns: [], viewedMilestoneDays: [] },
-    ]),
-  );
-  const challengeIds = [...challengesById.keys()];
-  for (const checkIn of await listCheckIns(connection, challengeIds)) {
-    challengesById.get(checkIn.challengeId)?.checkIns.push(checkIn);
-  }
-  for (const view of await listMilestoneViews(connection, challengeIds)) {
-    challengesById.get(view.challengeId)?.viewedMilestoneDays.push(view.day);
-  }
-  return [...challengesById.values()];
+  const challengeIds = challenges.map(({ id }) => id);
+  const checkInsByChallengeId = groupByChallenge(await listCheckIns(connection, challengeIds));
+  const viewsByChallengeId = groupByChallenge(await listMilestoneViews(connection, challengeIds));
+  return challenges.map((challenge) => ({
+    ...challenge,
+    checkIns: checkInsByChallengeId.get(challenge.id) ?? [],
+    viewedMilestoneDays: viewsByChallengeId.get(challenge.id)?.map(({ day }) => day) ?? [],
+  }));
 }
 
 export async function findChallengeWithHistory(

@@ -12,3 +12,8 @@ export interface Money {
 export function isCurrency(code: unknown): code is Currency {
   return CURRENCIES.some((currency) => currency === code);
 }
+
+/** Lists all six, with `defaultCurrency` first. */
+export function listCurrencies(defaultCurrency: Currency): Currency[] {
+  return [...new Set([defaultCurrency, ...CURRENCIES])];
+}

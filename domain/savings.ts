@@ -1,6 +1,6 @@
 import { CHALLENGE_DAY_COUNT, type ChallengeWithHistory } from './challenge';
 import { getCurrentDayIndex } from './challengeProgress';
-import { CURRENCIES, type Currency, type Money } from './currency';
+import { type Currency, listCurrencies, type Money } from './currency';
 import type { LocalDate } from './localDate';
 
 /** Minor units per currency. Amounts in different currencies are never added. */
@@ -24,7 +24,7 @@ export function calculateLiveSavings(
 
 /** Lists the non-zero totals with `defaultCurrency` first, or one zero amount if there are none. */
 export function listTotals(totals: CurrencyTotals, defaultCurrency: Currency): [Money, ...Money[]] {
-  const [firstTotal, ...otherTotals] = [...new Set([defaultCurrency, ...CURRENCIES])]
+  const [firstTotal, ...otherTotals] = listCurrencies(defaultCurrency)
     .map((currency) => ({ currency, minorUnits: totals[currency] ?? 0 }))
     .filter((total) => total.minorUnits > 0);
   return [firstTotal ?? { currency: defaultCurrency, minorUnits: 0 }, ...otherTotals];

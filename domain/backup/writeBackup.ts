@@ -10,7 +10,7 @@ import {
   MANIFEST_ENTRY_NAME,
   type ProgressReporter,
 } from './format';
-import { groupByChallenge } from './groupByChallenge';
+import { groupByChallenge } from '../groupByChallenge';
 import { assertUniqueCheckInIds, parseChallengeRecord, parseManifest } from './validation';
 import { createZipWriter } from './zipWriter';
 

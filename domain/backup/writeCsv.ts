@@ -7,7 +7,7 @@ import { formatPriceInput } from '../priceInput';
 import type { Snapshot } from '../snapshot';
 import { getLocalDate } from '../timeZone';
 import type { ProgressReporter } from './format';
-import { groupByChallenge } from './groupByChallenge';
+import { groupByChallenge } from '../groupByChallenge';
 
 const COLUMNS = [
   'challengeNumber',

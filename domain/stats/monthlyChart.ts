@@ -1,4 +1,4 @@
-import { CURRENCIES, type Currency } from '../currency';
+import { type Currency, listCurrencies } from '../currency';
 import { addMonths, countMonthsBetween, type LocalMonth } from './localMonth';
 
 export interface MonthlyAmounts {
@@ -35,7 +35,7 @@ export function listChartCurrencies(
   totals: readonly MonthlyTotal[],
   defaultCurrency: Currency,
 ): Currency[] {
-  return [...new Set([defaultCurrency, ...CURRENCIES])].filter((currency) =>
+  return listCurrencies(defaultCurrency).filter((currency) =>
     totals.some((total) => total.currency === currency),
   );
 }
