@@ -1,4 +1,4 @@
-import type { Snapshot } from '@/domain/snapshot';
+import type { ContentCounts, Snapshot } from '@/domain/snapshot';
 
 import { insertAchievementUnlocks, listAchievementUnlocks } from './achievementUnlockRepository';
 import { insertChallenges, listAllChallenges } from './challengeRepository';
@@ -20,6 +20,18 @@ export async function readSnapshot(connection: SqlConnection): Promise<Snapshot>
     achievementUnlocks: await listAchievementUnlocks(connection),
     settings,
   };
+}
+
+export async function readContentCounts(connection: SqlConnection): Promise<ContentCounts> {
+  const [counts] = await connection.getAllAsync<ContentCounts>(
+    `SELECT count(*) AS challenges, count(photoFileName) AS photos,
+       (SELECT count(*) FROM check_ins) AS checkIns,
+       (SELECT count(*) FROM achievement_unlocks) AS achievements
+     FROM challenges`,
+    [],
+  );
+  if (!counts) throw new Error('aggregate query must return one row, returned none');
+  return counts;
 }
 
 /** Replaces the content of every table. Call it inside a transaction. */

@@ -11,6 +11,8 @@ export interface Snapshot {
   settings: Settings;
 }
 
+export type ContentCounts = Record<'challenges' | 'checkIns' | 'photos' | 'achievements', number>;
+
 export function createEmptySnapshot(settings: Settings): Snapshot {
   return { challenges: [], checkIns: [], milestoneViews: [], achievementUnlocks: [], settings };
 }

@@ -1,8 +1,8 @@
-import { readSnapshot } from '@/data/snapshot';
+import { readContentCounts } from '@/data/snapshot';
 import { assertWithinLimit } from '@/domain/backup/format';
 import { type Backup, readBackup } from '@/domain/backup/readBackup';
 import type { LocalDate } from '@/domain/localDate';
-import type { Snapshot } from '@/domain/snapshot';
+import type { ContentCounts } from '@/domain/snapshot';
 import { getLocalDate } from '@/domain/timeZone';
 import type { Services } from '@/services/services';
 
@@ -12,8 +12,6 @@ import { createProgressReporter, type ProgressListener } from './progress';
 
 // The transaction, which reports no progress, takes the rest of the progress bar.
 const PHOTO_PROGRESS_RATIO = 0.7;
-
-export type ContentCounts = Record<'challenges' | 'checkIns' | 'photos' | 'achievements', number>;
 
 /** What the file holds and what it will replace. */
 export interface RestorePreview {
@@ -27,11 +25,11 @@ export interface PickedBackup extends Backup {
   closeFile(): void;
 }
 
-function countContent(snapshot: Snapshot): ContentCounts {
+function countBackupContent({ snapshot, challengeIdsWithPhoto }: Backup): ContentCounts {
   return {
     challenges: snapshot.challenges.length,
     checkIns: snapshot.checkIns.length,
-    photos: snapshot.challenges.filter(({ photoFileName }) => photoFileName !== null).length,
+    photos: challengeIdsWithPhoto.length,
     achievements: snapshot.achievementUnlocks.length,
   };
 }
@@ -52,11 +50,8 @@ export async function pickBackup(
     const backup = await readBackup(file, createProgressReporter(onProgress));
     const preview = {
       backupDate: getLocalDate(new Date(backup.createdAt), clock.getCurrentTime().timeZone),
-      backupCounts: {
-        ...countContent(backup.snapshot),
-        photos: backup.challengeIdsWithPhoto.length,
-      },
-      currentCounts: countContent(await database.runQuery(readSnapshot)),
+      backupCounts: countBackupContent(backup),
+      currentCounts: await database.runQuery(readContentCounts),
     };
     return { ...backup, preview, closeFile: file.closeFile };
   } catch (error) {
