@@ -29,18 +29,16 @@ export function ScoreCard({ challenge: { checkIns } }: ChallengeProps) {
           <AppText variant="caption">{t('score.notEnoughDataHint')}</AppText>
         </>
       ) : (
-        <Row align="baseline" justify="space-between" isWrapping>
-          <Row gap="xs" align="baseline" accessible>
-            <AppText variant="display">{score}</AppText>
-            <AppText variant="figure" color="textTertiary">
-              /{MAX_DESIRE_SCORE}
-            </AppText>
-          </Row>
-          <AppText variant="caption">{t(`score.trend.${trend}`)}</AppText>
-        </Row>
-      )}
-      {score !== null && (
         <>
+          <Row align="baseline" justify="space-between" isWrapping>
+            <Row gap="xs" align="baseline" accessible>
+              <AppText variant="display">{score}</AppText>
+              <AppText variant="figure" color="textTertiary">
+                /{MAX_DESIRE_SCORE}
+              </AppText>
+            </Row>
+            <AppText variant="caption">{t(`score.trend.${trend}`)}</AppText>
+          </Row>
           <Sparkline
             answers={checkIns}
             label={answerSummary}

@@ -9,10 +9,10 @@ import { Keyboard } from 'react-native';
 
 import { LinkField } from '@/components/itemForm/LinkField';
 import type { ItemFormProps } from '@/components/itemForm/useItemForm';
-import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { Row, StackingRow } from '@/components/ui/Layout';
+import { CardHeader } from '@/components/ui/CardHeader';
+import { StackingRow } from '@/components/ui/Layout';
 import { Notice } from '@/components/ui/Notice';
 import { Pill } from '@/components/ui/Pill';
 import { useLinkImportStore, usePremiumStore } from '@/contexts/StoresContext';
@@ -56,12 +56,9 @@ export function LinkImportCard(formProps: ItemFormProps) {
 
   return (
     <Card>
-      <Row justify="space-between" isWrapping>
-        <AppText role="heading" variant="overline">
-          {t('title')}
-        </AppText>
+      <CardHeader title={t('title')} variant="overline">
         {!isPremium && <Pill label={t('premium:name')} icon={Sparkles} tone="highlight" />}
-      </Row>
+      </CardHeader>
       <LinkField
         {...formProps}
         errors={

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { Row } from '@/components/ui/Layout';
+import { CardHeader } from '@/components/ui/CardHeader';
 import { Pill } from '@/components/ui/Pill';
 import type { MonthlyAmounts } from '@/domain/stats/monthlyChart';
 
@@ -28,12 +28,9 @@ export function LockedChartCard() {
 
   return (
     <Card>
-      <Row justify="space-between" isWrapping>
-        <AppText role="heading" variant="label">
-          {t('chart.title')}
-        </AppText>
+      <CardHeader title={t('chart.title')}>
         <Pill label={t('lockedChart.example')} icon={Lock} tone="highlight" />
-      </Row>
+      </CardHeader>
       <AppText variant="caption">{t('lockedChart.message')}</AppText>
       <MonthlyBars
         columns={EXAMPLE_COLUMNS.slice(0, columnCount)}

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
+import { CardHeader } from '@/components/ui/CardHeader';
 import { Divider } from '@/components/ui/Divider';
-import { Row } from '@/components/ui/Layout';
 import { useServices } from '@/contexts/ServicesContext';
 import { useSettingsStore } from '@/contexts/StoresContext';
 import type { Currency } from '@/domain/currency';
@@ -55,10 +55,7 @@ export function MonthlyChartCard({ totals }: { totals: readonly MonthlyTotal[] }
 
   return (
     <Card>
-      <Row justify="space-between" isWrapping>
-        <AppText role="heading" variant="label">
-          {t('chart.title')}
-        </AppText>
+      <CardHeader title={t('chart.title')}>
         {currencies.length > 1 && (
           <CurrencySwitch
             currencies={currencies}
@@ -66,7 +63,7 @@ export function MonthlyChartCard({ totals }: { totals: readonly MonthlyTotal[] }
             onSelect={(code) => changeSelection({ currency: code })}
           />
         )}
-      </Row>
+      </CardHeader>
       {(page.previousMonth || page.nextMonth) && (
         <ChartPager page={page} onSelectMonth={selectMonth} />
       )}

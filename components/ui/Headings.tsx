@@ -14,7 +14,7 @@ export function ScreenTitle({ title, subtitle }: { title: string; subtitle?: str
   );
 }
 
-/** The title beside the button of a screen's header. */
+/** The title without a margin, for use beside a header button. */
 export function HeaderTitle({ title }: { title: string }) {
   return (
     <AppText role="heading" variant="title">
